@@ -1,0 +1,20 @@
+import { foregroundTimer } from './foregroundTimer';
+import { SimulatedHaptics, SimulatedKeepAwake } from './simulatedFeedback';
+import { createSimulatedLifecycle } from './simulatedLifecycle';
+import { createSimulatedNetwork } from './simulatedNetwork';
+import { createSimulatedPermissions } from './simulatedPermissions';
+
+/** Returns the stand-ins that the preview and the tests share, with their controls. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- StandIns is derived from it.
+export function createStandIns() {
+  return {
+    network: createSimulatedNetwork(),
+    lifecycle: createSimulatedLifecycle(),
+    timer: foregroundTimer,
+    permissions: createSimulatedPermissions(),
+    haptics: new SimulatedHaptics(),
+    keepAwake: new SimulatedKeepAwake(),
+  };
+}
+
+export type StandIns = ReturnType<typeof createStandIns>;

@@ -1,0 +1,23 @@
+import type { AppLifecycle } from './appLifecycle';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { NetworkMonitor } from './network';
+import type { Permissions } from './permissions';
+import type { SqlConnection } from './sqlConnection';
+import type { KeyValueStorage, TokenStorage } from './storage';
+import type { Timer } from './timer';
+
+/** Every phone capability. An entry point builds one and hands it to the runtime. */
+export interface Platform {
+  /** The server's address, without a trailing slash. */
+  readonly apiBaseUrl: string;
+  openSqlConnection(): Promise<SqlConnection>;
+  readonly keyValueStorage: KeyValueStorage;
+  readonly tokenStorage: TokenStorage;
+  readonly network: NetworkMonitor;
+  readonly lifecycle: AppLifecycle;
+  readonly timer: Timer;
+  readonly permissions: Permissions;
+  readonly haptics: Haptics;
+  readonly keepAwake: KeepAwake;
+}

@@ -1,0 +1,4 @@
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  subscribe(listener: (isInForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

@@ -1,0 +1,3 @@
+export function InstrumentSettingsScreen(): null {
+  return null;
+}

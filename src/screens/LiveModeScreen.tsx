@@ -1,0 +1,3 @@
+export function LiveModeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveSetupsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SetupEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SoundEditorScreen(): null {
+  return null;
+}

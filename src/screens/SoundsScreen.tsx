@@ -1,0 +1,3 @@
+export function SoundsScreen(): null {
+  return null;
+}
