@@ -1,3 +1,5 @@
+import { BluetoothStandIn } from './BluetoothStandIn';
+import { DeviceInfoStandIn } from './DeviceInfoStandIn';
 import { foregroundTimer } from './foregroundTimer';
 import { SimulatedHaptics, SimulatedKeepAwake } from './simulatedFeedback';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
@@ -12,6 +14,8 @@ export function createStandIns() {
     lifecycle: createSimulatedLifecycle(),
     timer: foregroundTimer,
     permissions: createSimulatedPermissions(),
+    bluetooth: new BluetoothStandIn(),
+    deviceInfo: new DeviceInfoStandIn(),
     haptics: new SimulatedHaptics(),
     keepAwake: new SimulatedKeepAwake(),
   };

@@ -1,4 +1,6 @@
 import type { AppLifecycle } from './appLifecycle';
+import type { Bluetooth } from './bluetooth';
+import type { DeviceInfo } from './deviceInfo';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { NetworkMonitor } from './network';
@@ -18,6 +20,8 @@ export interface Platform {
   readonly lifecycle: AppLifecycle;
   readonly timer: Timer;
   readonly permissions: Permissions;
+  readonly bluetooth: Bluetooth;
+  readonly deviceInfo: DeviceInfo;
   readonly haptics: Haptics;
   readonly keepAwake: KeepAwake;
 }
