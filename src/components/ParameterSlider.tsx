@@ -1,0 +1,190 @@
+import Slider from '@react-native-community/slider';
+import { useRef, useState, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
+import { layout, spacing } from '../theme';
+import { AppText } from './AppText';
+import {
+  convertPositionToValue,
+  convertValueToPosition,
+  getAdjacentValue,
+  type SliderRange,
+} from './sliderScale';
+import { SliderTrack, StageSliderTrack } from './SliderTrack';
+
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const POSITION_STEP = 1 / 500;
+/** A touch is classified as a drag or a scroll once it has moved this far. */
+const TOUCH_SLOP = 6;
+/** The system slider insets its track by about half its thumb. */
+const SYSTEM_TRACK_INSET = 10;
+
+export interface ParameterSliderProps extends SliderRange {
+  /** The accessible name. The surrounding `FormRow` shows the visible label. */
+  label: string;
+  value: number;
+  formatValue: (value: number) => string;
+  /** Called on every change during a drag. The slider shows the new value without a new `value` prop. */
+  onChange?: (value: number) => void;
+  /** Called once at the end of a drag or an accessibility action; the parent then updates `value`. */
+  onCommit?: (value: number) => void;
+  variant?: 'form' | 'stage';
+  isDisabled?: boolean;
+}
+
+interface TouchState {
+  readonly startX: number;
+  readonly startY: number;
+  kind: 'undecided' | 'drag' | 'scroll';
+}
+
+function getTouchPoint({ nativeEvent }: GestureResponderEvent): { pageX: number; pageY: number } {
+  return nativeEvent.changedTouches[0] ?? nativeEvent;
+}
+
+/** The system slider handles the gesture, invisibly, over a track in the app's style. */
+export function ParameterSlider({
+  label,
+  value,
+  formatValue,
+  onChange,
+  onCommit,
+  variant = 'form',
+  isDisabled,
+  ...range
+}: ParameterSliderProps): ReactElement {
+  const [drag, setDrag] = useState<{ startValue: number; value: number } | null>(null);
+  const [scrollCount, setScrollCount] = useState(0);
+  const touchRef = useRef<TouchState | null>(null);
+  const displayedValue = drag?.value ?? value;
+  const valueText = formatValue(displayedValue);
+  const isStage = variant === 'stage';
+  const Track = isStage ? StageSliderTrack : SliderTrack;
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    const { pageX, pageY } = getTouchPoint(event);
+    touchRef.current = { startX: pageX, startY: pageY, kind: 'undecided' };
+  }
+
+  function handleTouchMove(event: GestureResponderEvent): void {
+    const touch = touchRef.current;
+    if (touch?.kind !== 'undecided') {
+      return;
+    }
+    const { pageX, pageY } = getTouchPoint(event);
+    const distanceX = Math.abs(pageX - touch.startX);
+    const distanceY = Math.abs(pageY - touch.startY);
+    if (Math.max(distanceX, distanceY) >= TOUCH_SLOP) {
+      touch.kind = distanceY > distanceX ? 'scroll' : 'drag';
+    }
+  }
+
+  function handleValueChange(position: number): void {
+    const touchKind = touchRef.current?.kind ?? 'drag';
+    const nextValue = convertPositionToValue(position, range);
+    if (touchKind === 'drag' && nextValue !== displayedValue) {
+      setDrag({ startValue: drag?.startValue ?? value, value: nextValue });
+      onChange?.(nextValue);
+    }
+  }
+
+  function commitValue(nextValue: number): void {
+    if (nextValue !== displayedValue) {
+      onChange?.(nextValue);
+    }
+    onCommit?.(nextValue);
+    setDrag(null);
+  }
+
+  function handleSlidingComplete(position: number): void {
+    if (touchRef.current?.kind === 'scroll') {
+      // Remounting returns the system thumb to the unchanged value.
+      setScrollCount(count => count + 1);
+    } else {
+      commitValue(convertPositionToValue(position, range));
+    }
+    touchRef.current = null;
+  }
+
+  function handleTouchCancel(): void {
+    // A native gesture took over. If that is the slider's own, its changes must pass.
+    if (touchRef.current?.kind === 'undecided') {
+      touchRef.current = null;
+    }
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (!isDisabled) {
+      commitValue(getAdjacentValue(value, nativeEvent.actionName === 'increment' ? 1 : -1, range));
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        // `role="slider"` does not set the adjustable trait on iOS.
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-disabled={isDisabled}
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        // On stage nothing scrolls, so every touch is a drag from its first point.
+        onTouchStart={isStage ? undefined : handleTouchStart}
+        onTouchMove={handleTouchMove}
+        onTouchCancel={handleTouchCancel}
+        style={styles.control}
+      >
+        <Track position={convertValueToPosition(displayedValue, range)} isDisabled={isDisabled} />
+        <View aria-hidden style={styles.systemSliderFrame}>
+          <Slider
+            key={scrollCount}
+            testID={`${label} slider`}
+            // The system slider stutters when its value prop changes during a drag.
+            value={convertValueToPosition(drag?.startValue ?? value, range)}
+            step={POSITION_STEP}
+            tapToSeek
+            disabled={isDisabled}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            thumbTintColor="transparent"
+            style={styles.systemSlider}
+          />
+        </View>
+      </View>
+      <AppText
+        aria-hidden
+        variant={isStage ? 'subheading' : 'body'}
+        tone={isDisabled ? 'disabled' : 'primary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.value}
+      >
+        {valueText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  control: { flex: 1 },
+  systemSliderFrame: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -SYSTEM_TRACK_INSET,
+    right: -SYSTEM_TRACK_INSET,
+    // Hides the shadow of the iOS thumb. iOS sends no touch to a view with opacity below 0.01.
+    opacity: 0.02,
+  },
+  systemSlider: { height: layout.touchTarget },
+  value: { minWidth: 66, textAlign: 'right', pointerEvents: 'none' },
+});

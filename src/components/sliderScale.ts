@@ -1,0 +1,57 @@
+import { clamp } from '../utilities/clamp';
+
+export interface SliderRange {
+  readonly minimum: number;
+  readonly maximum: number;
+  /** A logarithmic scale whose minimum is 0 is cubic instead, because log(0) is undefined. */
+  readonly scale?: 'linear' | 'logarithmic';
+  /** Rounds values to multiples of `step`. Without it, values keep three significant digits. */
+  readonly step?: number;
+}
+
+const SIGNIFICANT_DIGIT_COUNT = 3;
+const ACCESSIBILITY_STEP_COUNT = 20;
+
+function clampToRange(value: number, { minimum, maximum }: SliderRange): number {
+  return clamp(value, minimum, maximum);
+}
+
+/** Returns the thumb position, from 0 to 1. */
+export function convertValueToPosition(value: number, range: SliderRange): number {
+  const { minimum, maximum, scale } = range;
+  const clampedValue = clampToRange(value, range);
+  const fraction = (clampedValue - minimum) / (maximum - minimum);
+  if (scale !== 'logarithmic') {
+    return fraction;
+  }
+  return minimum > 0
+    ? Math.log(clampedValue / minimum) / Math.log(maximum / minimum)
+    : Math.cbrt(fraction);
+}
+
+function interpolateValue(position: number, { minimum, maximum, scale }: SliderRange): number {
+  if (scale !== 'logarithmic') {
+    return minimum + position * (maximum - minimum);
+  }
+  return minimum > 0 ? minimum * (maximum / minimum) ** position : maximum * position ** 3;
+}
+
+function roundValue(value: number, range: SliderRange): number {
+  const roundedValue = range.step
+    ? (Math.round(value / range.step) * range.step).toFixed(6)
+    : value.toPrecision(SIGNIFICANT_DIGIT_COUNT);
+  return clampToRange(Number(roundedValue), range);
+}
+
+export function convertPositionToValue(position: number, range: SliderRange): number {
+  return roundValue(interpolateValue(position, range), range);
+}
+
+/** Returns the value after one screen-reader increment (`direction` 1) or decrement (-1). */
+export function getAdjacentValue(value: number, direction: 1 | -1, range: SliderRange): number {
+  if (range.step && range.step >= 1) {
+    return roundValue(value + direction * range.step, range);
+  }
+  const position = convertValueToPosition(value, range) + direction / ACCESSIBILITY_STEP_COUNT;
+  return convertPositionToValue(position, range);
+}
