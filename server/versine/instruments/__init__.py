@@ -1,0 +1,1 @@
+"""Physical and spectral models that render the multisamples of the acoustic sounds."""
