@@ -1,0 +1,1 @@
+"""The sound catalogue: its source files, publishing and GET /catalog."""

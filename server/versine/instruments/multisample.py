@@ -58,7 +58,10 @@ class Multisample(Definition):
 
     @model_validator(mode="after")
     def check_layout(self) -> Self:
-        for name, values in ("rootNotes", self.root_notes), ("velocitySplits", self.velocity_splits):
+        for name, values in (
+            ("rootNotes", self.root_notes),
+            ("velocitySplits", self.velocity_splits),
+        ):
             if any(lower >= higher for lower, higher in pairwise(values)):
                 raise ValueError(f"{name} must be in ascending order, got {list(values)}")
         for root_note in self.root_notes:
@@ -86,7 +89,9 @@ class Multisample(Definition):
     def render_samples(self) -> list[Sample]:
         layers = list(pairwise([0, *self.velocity_splits, MAX_VELOCITY]))
         samples = [
-            self._render_sample(root_note, layer) for root_note in self.root_notes for layer in layers
+            self._render_sample(root_note, layer)
+            for root_note in self.root_notes
+            for layer in layers
         ]
         return match_loudness(samples)
 
@@ -101,7 +106,9 @@ class Multisample(Definition):
         if self.loop_seconds is None:
             audio = self.model.render(Note(root_note, velocity, block_count, None))
             return Sample(root_note, high_velocity, fade_out(audio, len(audio) // 3), None)
-        loop_blocks = find_loop_blocks(root_note, interpolate_key_curve(self.loop_seconds, root_note))
+        loop_blocks = find_loop_blocks(
+            root_note, interpolate_key_curve(self.loop_seconds, root_note)
+        )
         note = Note(root_note, velocity, block_count, loop_blocks)
         loop = (note.transient_blocks, block_count - LOOP_GUARD_BLOCKS)
         return Sample(root_note, high_velocity, self.model.render(note), loop)

@@ -1,0 +1,1 @@
+"""Pack files: their sample sets, their storage and their download."""
