@@ -1,9 +1,6 @@
-/**
- * @format
- */
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { registerApp } from './src/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativePlatform());

@@ -1,7 +1,7 @@
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|uuid|pitchy))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|uuid|pitchy|fast-check|pure-rand))',
   ],
 };
 

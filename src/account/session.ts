@@ -32,6 +32,10 @@ export interface Session {
   expireToken(token: string): Promise<void>;
 }
 
+export function isSessionExpired({ account, token }: SessionState): boolean {
+  return account !== null && token === null;
+}
+
 function createSessionState(account: Account | null, token: string | null): SessionState {
   return { ownerId: account?.id ?? GUEST_OWNER_ID, account, token };
 }

@@ -1,6 +1,7 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { Bluetooth } from './bluetooth';
 import type { DeviceInfo } from './deviceInfo';
+import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { NetworkMonitor } from './network';
@@ -16,6 +17,7 @@ export interface Platform {
   openSqlConnection(): Promise<SqlConnection>;
   readonly keyValueStorage: KeyValueStorage;
   readonly tokenStorage: TokenStorage;
+  readonly fileSystem: FileSystem;
   readonly network: NetworkMonitor;
   readonly lifecycle: AppLifecycle;
   readonly timer: Timer;

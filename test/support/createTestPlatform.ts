@@ -1,4 +1,5 @@
 import { createStandIns } from '../../dev/standIns/createStandIns';
+import { MemoryFileSystem } from '../../dev/standIns/MemoryFileSystem';
 import { createMemoryStorage, createPlainTokenStorage } from '../../dev/standIns/memoryStorage';
 import { openNodeSqlConnection } from './nodeSqlConnection';
 
@@ -14,6 +15,7 @@ export function createTestPlatform({ apiBaseUrl = '' } = {}) {
     ...standIns,
     apiBaseUrl,
     openSqlConnection: async () => ({ ...connection, close() {} }),
+    fileSystem: new MemoryFileSystem(),
     keyValueStorage: createMemoryStorage(),
     tokenStorage: createPlainTokenStorage(createMemoryStorage()),
   };

@@ -1,0 +1,28 @@
+import type { Platform } from '../../src/platform/Platform';
+import type { KeyValueStorage } from '../../src/platform/storage';
+import { createStandIns } from '../standIns/createStandIns';
+import { createPlainTokenStorage } from '../standIns/memoryStorage';
+import { PreviewFileSystem } from './PreviewFileSystem';
+import { openPreviewSqlConnection } from './previewSqlConnection';
+
+const DEFAULT_API_URL = 'http://127.0.0.1:8000';
+
+const browserStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+};
+
+/** The `api` query parameter selects the server. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- PreviewPlatform is derived from it.
+export async function createPreviewPlatform() {
+  return {
+    ...createStandIns(),
+    apiBaseUrl: new URLSearchParams(location.search).get('api') ?? DEFAULT_API_URL,
+    openSqlConnection: openPreviewSqlConnection,
+    keyValueStorage: browserStorage,
+    tokenStorage: createPlainTokenStorage(browserStorage),
+    fileSystem: await PreviewFileSystem.open(),
+  } satisfies Platform;
+}
+
+export type PreviewPlatform = Awaited<ReturnType<typeof createPreviewPlatform>>;

@@ -1,0 +1,16 @@
+import type { Runtime } from '../../src/runtime/createRuntime';
+import type { PreviewPlatform } from './createPreviewPlatform';
+
+/** What the phone page exposes to the preview panel and to browser tests. */
+export interface PreviewHandle {
+  readonly platform: PreviewPlatform;
+  readonly runtime: Runtime;
+}
+
+declare global {
+  interface Window {
+    preview?: PreviewHandle;
+    /** Set by a test before the page loads, to prepare the stand-ins before the app starts. */
+    configurePlatform?: (platform: PreviewPlatform) => void | Promise<void>;
+  }
+}

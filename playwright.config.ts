@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { PREVIEW_PORT, PREVIEW_URL } from './test/e2e/support/addresses';
+import { CHROMIUM_ARGUMENTS, findChromium } from './test/e2e/support/chromium';
+
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error';
+
+export default defineConfig({
+  outputDir: `build/playwright/${process.env.E2E_RUN_NAME ?? 'results'}`,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: [
+    {
+      command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT}`,
+      url: `${PREVIEW_URL}/phone.html`,
+      reuseExistingServer: PREVIEW_URL === process.env.E2E_PREVIEW_URL,
+      timeout: 600000,
+    },
+  ],
+});

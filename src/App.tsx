@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState, Page } from './components';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Runtime } from './runtime/createRuntime';
+import { RuntimeContext } from './runtime/RuntimeContext';
+import type { RuntimeLoader } from './runtime/runtimeLoader';
+import { useThemeScheme } from './theme';
+
+interface AppProps {
+  loadRuntime: RuntimeLoader;
+}
+
+function AppContent({ loadRuntime }: AppProps): ReactElement {
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const startRuntime = useCallback(() => {
+    setHasFailed(false);
+    loadRuntime().then(setRuntime, () => setHasFailed(true));
+  }, [loadRuntime]);
+  useEffect(startRuntime, [startRuntime]);
+
+  if (runtime) {
+    return (
+      <RuntimeContext value={runtime}>
+        <RootNavigator />
+      </RuntimeContext>
+    );
+  }
+  return (
+    <Page>
+      {hasFailed && (
+        <EmptyState
+          title="Versine could not start"
+          message="Nothing has been lost. Check that the phone has free space and that the app is up to date."
+          action={{ label: 'Try again', onPress: startRuntime }}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function App({ loadRuntime }: AppProps): ReactElement {
+  const isDark = useThemeScheme() === 'dark';
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <AppContent loadRuntime={loadRuntime} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
