@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_SYSEX_LENGTH, PacketDecoder } from '../PacketDecoder';
 import { encodePackets } from '../encodePackets';
 import type { MidiMessage } from '../messages';
