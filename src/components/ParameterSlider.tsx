@@ -12,8 +12,8 @@ import {
   convertPositionToValue,
   convertValueToPosition,
   getAdjacentValue,
-  type SliderRange,
-} from './sliderScale';
+  type ValueRange,
+} from '../utilities/valueScale';
 import { SliderTrack, StageSliderTrack } from './SliderTrack';
 
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -23,7 +23,7 @@ const TOUCH_SLOP = 6;
 /** The system slider insets its track by about half its thumb. */
 const SYSTEM_TRACK_INSET = 10;
 
-export interface ParameterSliderProps extends SliderRange {
+export interface ParameterSliderProps extends ValueRange {
   /** The accessible name. The surrounding `FormRow` shows the visible label. */
   label: string;
   value: number;

@@ -1,5 +1,5 @@
 import type { ParameterDefinition, ParameterUnit } from '../synth/parameters';
-import type { SliderRange } from './sliderScale';
+import type { ValueRange } from '../utilities/valueScale';
 
 const MINUS_SIGN = '−';
 
@@ -48,7 +48,7 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
-type SliderFormat = Pick<SliderRange, 'scale' | 'step'> & {
+type SliderFormat = Pick<ValueRange, 'scale' | 'step'> & {
   formatValue: (value: number) => string;
 };
 
@@ -69,6 +69,6 @@ export function getParameterSliderProps({
   minimum,
   maximum,
   unit,
-}: ParameterDefinition): SliderRange & SliderFormat {
+}: ParameterDefinition): ValueRange & SliderFormat {
   return { minimum, maximum, ...SLIDER_FORMATS[unit] };
 }

@@ -1,6 +1,6 @@
-import { clamp } from '../utilities/clamp';
+import { clamp } from './clamp';
 
-export interface SliderRange {
+export interface ValueRange {
   readonly minimum: number;
   readonly maximum: number;
   /** A logarithmic scale whose minimum is 0 is cubic instead, because log(0) is undefined. */
@@ -12,12 +12,12 @@ export interface SliderRange {
 const SIGNIFICANT_DIGIT_COUNT = 3;
 const ACCESSIBILITY_STEP_COUNT = 20;
 
-function clampToRange(value: number, { minimum, maximum }: SliderRange): number {
+function clampToRange(value: number, { minimum, maximum }: ValueRange): number {
   return clamp(value, minimum, maximum);
 }
 
-/** Returns the thumb position, from 0 to 1. */
-export function convertValueToPosition(value: number, range: SliderRange): number {
+/** Returns the position of a slider or controller, from 0 to 1. */
+export function convertValueToPosition(value: number, range: ValueRange): number {
   const { minimum, maximum, scale } = range;
   const clampedValue = clampToRange(value, range);
   const fraction = (clampedValue - minimum) / (maximum - minimum);
@@ -29,26 +29,26 @@ export function convertValueToPosition(value: number, range: SliderRange): numbe
     : Math.cbrt(fraction);
 }
 
-function interpolateValue(position: number, { minimum, maximum, scale }: SliderRange): number {
+function interpolateValue(position: number, { minimum, maximum, scale }: ValueRange): number {
   if (scale !== 'logarithmic') {
     return minimum + position * (maximum - minimum);
   }
   return minimum > 0 ? minimum * (maximum / minimum) ** position : maximum * position ** 3;
 }
 
-function roundValue(value: number, range: SliderRange): number {
+function roundValue(value: number, range: ValueRange): number {
   const roundedValue = range.step
     ? (Math.round(value / range.step) * range.step).toFixed(6)
     : value.toPrecision(SIGNIFICANT_DIGIT_COUNT);
   return clampToRange(Number(roundedValue), range);
 }
 
-export function convertPositionToValue(position: number, range: SliderRange): number {
+export function convertPositionToValue(position: number, range: ValueRange): number {
   return roundValue(interpolateValue(position, range), range);
 }
 
 /** Returns the value after one screen-reader increment (`direction` 1) or decrement (-1). */
-export function getAdjacentValue(value: number, direction: 1 | -1, range: SliderRange): number {
+export function getAdjacentValue(value: number, direction: 1 | -1, range: ValueRange): number {
   if (range.step && range.step >= 1) {
     return roundValue(value + direction * range.step, range);
   }
