@@ -95,19 +95,14 @@ export class Catalog {
     await performanceGate.waitUntilIdle();
     this.store.setState({ refreshStatus: 'refreshing' });
     try {
-      const mirrorVersion = await readMirrorVersion(database);
-      let changes = await this.fetchChanges(mirrorVersion);
-      if (changes.version < mirrorVersion) {
-        // The server's database has been restored, so the cursor no longer means anything.
-        changes = await this.fetchChanges(0);
-      }
-      await this.applyChanges(changes);
+      await this.applyChanges(await this.fetchChanges(await readMirrorVersion(database)));
       this.store.setState({ refreshStatus: 'idle' });
     } catch (error) {
       this.store.setState({ refreshStatus: isOfflineError(error) ? 'offline' : 'failed' });
     }
   }
 
+  /** A server that has been restored to a version below `since` sends its whole catalogue. */
   private async fetchChanges(since: number): Promise<CatalogChanges> {
     const request = { url: '/catalog', params: { since }, token: null };
     return catalogChangesSchema.parse(await this.dependencies.api.sendRequest(request));
