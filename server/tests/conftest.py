@@ -10,6 +10,7 @@ from versine.accounts.models import User
 from versine.app import create_app
 from versine.database import create_database_engine, create_session_factory, migrate_database
 from versine.models import metadata
+from versine.purchases.stores import Stores
 from versine.settings import Settings, StorageSettings, load_settings
 from versine.startup import StartupError
 
@@ -59,7 +60,7 @@ def settings(database_url, session_factory, tmp_path):
 
 @pytest.fixture
 def app(settings):
-    return create_app(settings)
+    return create_app(settings, Stores())
 
 
 @pytest.fixture

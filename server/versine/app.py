@@ -55,8 +55,7 @@ def create_routes() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         # The interactive pages load scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

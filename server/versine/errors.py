@@ -14,6 +14,7 @@ from starlette.exceptions import HTTPException
 
 from versine.schemas import ApiModel
 
+MAX_BODY_BYTES = 256 * 1024
 MAX_REPORTED_FIELD_COUNT = 5
 MAX_FIELD_PATH_LENGTH = 100
 
@@ -53,12 +54,28 @@ class ApiError(Exception):
         return JSONResponse({"error": error}, self.status_code, self.headers)
 
 
+class RequestTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            413, "request_too_large", f"The request body must be at most {MAX_BODY_BYTES} bytes"
+        )
+
+
 def describe_errors(descriptions: Mapping[int, str]) -> dict[int | str, dict[str, Any]]:
     """Returns a route's OpenAPI `responses` for the given status codes."""
     return {
         status_code: {"model": ErrorResponse, "description": description}
         for status_code, description in descriptions.items()
     }
+
+
+COMMON_RESPONSES = describe_errors(
+    {
+        413: f"`request_too_large`: the body exceeds {MAX_BODY_BYTES} bytes.",
+        422: "`invalid_request`: the message names each invalid field.",
+        503: "`service_unavailable`: the database is unavailable; retry later.",
+    }
+)
 
 
 def describe_validation_error(error: RequestValidationError) -> str:
@@ -77,6 +94,10 @@ def convert_to_api_error(error: Exception) -> ApiError:
             return error
         case RequestValidationError():
             return ApiError(422, "invalid_request", describe_validation_error(error))
+        case HTTPException(status_code=413):
+            return RequestTooLargeError()
+        case HTTPException(status_code=400):
+            return ApiError(422, "invalid_request", "The request body cannot be parsed")
         case HTTPException():
             code = HTTPStatus(error.status_code).name.lower()
             return ApiError(error.status_code, code, error.detail, headers=error.headers)

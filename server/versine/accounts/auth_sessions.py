@@ -6,7 +6,7 @@ from uuid import UUID
 
 from jose import JOSEError, jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from versine.accounts.models import AuthSession
@@ -58,3 +58,7 @@ def authenticate_token(
         return None
     owner_id = session.scalar(SELECT_SESSION_OWNER, {"session_id": user.auth_session_id})
     return user if owner_id == user.id else None
+
+
+def delete_expired_auth_sessions(session: Session) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.expires_at < func.now()))
