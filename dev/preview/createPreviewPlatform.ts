@@ -2,7 +2,9 @@ import type { Platform } from '../../src/platform/Platform';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createStandIns } from '../standIns/createStandIns';
 import { createPlainTokenStorage } from '../standIns/memoryStorage';
+import { createBrowserAudio } from './browserAudio';
 import { PreviewFileSystem } from './PreviewFileSystem';
+import { PreviewMicrophone } from './PreviewMicrophone';
 import { openPreviewSqlConnection } from './previewSqlConnection';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
@@ -22,6 +24,8 @@ export async function createPreviewPlatform() {
     keyValueStorage: browserStorage,
     tokenStorage: createPlainTokenStorage(browserStorage),
     fileSystem: await PreviewFileSystem.open(),
+    audio: createBrowserAudio(),
+    microphone: new PreviewMicrophone(),
   } satisfies Platform;
 }
 

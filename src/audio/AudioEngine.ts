@@ -3,7 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AudioClock, OutputRoute } from '../platform/audio';
 
 export interface AudioEngineState {
-  readonly status: 'starting' | 'running' | 'interrupted' | 'failed';
+  /** `suspended`: the app is in the background and nothing holds background playback. */
+  readonly status: 'starting' | 'running' | 'interrupted' | 'suspended' | 'failed';
   readonly outputRoute: OutputRoute;
 }
 
@@ -16,15 +17,20 @@ export interface AudioEngine {
   readonly input: AudioNode;
   /** Graph operations and MIDI input are allowed only while this is true. */
   isRunning(): boolean;
-  /** Activates the session and resumes the context. Also retries after a failure or interruption. */
+  /** Activates the session and resumes the context. A failure sets `status` and does not reject. */
   start(): Promise<void>;
-  /** `listener` runs when an interruption begins, while the graph can still be changed. */
+  /** `listener` runs when an interruption or suspension begins, while the graph can still be changed. */
   subscribeToInterruption(listener: () => void): () => void;
   /** Returns the recent output peak, from 0 to 1. */
   readOutputLevel(): number;
   /** Keeps playback alive with the screen locked until the returned function is called. */
   acquireBackgroundPlayback(): () => void;
+  /** A return to the foreground also recovers from an interruption that never reported its end. */
+  setForeground(isForeground: boolean): void;
   /** Switches the audio session to or from the category that allows microphone input. */
   setRecordingEnabled(isEnabled: boolean): Promise<void>;
   dispose(): Promise<void>;
 }
+
+/** What a node or parameter needs to schedule changes. */
+export type AudioTiming = Pick<AudioEngine, 'context' | 'clock'>;

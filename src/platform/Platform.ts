@@ -1,9 +1,11 @@
 import type { AppLifecycle } from './appLifecycle';
+import type { AudioPlatform } from './audio';
 import type { Bluetooth } from './bluetooth';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
+import type { Microphone } from './microphone';
 import type { NetworkMonitor } from './network';
 import type { Permissions } from './permissions';
 import type { SqlConnection } from './sqlConnection';
@@ -22,8 +24,10 @@ export interface Platform {
   readonly lifecycle: AppLifecycle;
   readonly timer: Timer;
   readonly permissions: Permissions;
+  readonly audio: AudioPlatform;
   readonly bluetooth: Bluetooth;
   readonly deviceInfo: DeviceInfo;
   readonly haptics: Haptics;
   readonly keepAwake: KeepAwake;
+  readonly microphone: Microphone;
 }

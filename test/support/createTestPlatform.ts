@@ -1,6 +1,7 @@
 import { createStandIns } from '../../dev/standIns/createStandIns';
 import { MemoryFileSystem } from '../../dev/standIns/MemoryFileSystem';
 import { createMemoryStorage, createPlainTokenStorage } from '../../dev/standIns/memoryStorage';
+import { createHostAudio } from '../audioEngine/hostAudio';
 import { openNodeSqlConnection } from './nodeSqlConnection';
 
 /**
@@ -15,6 +16,7 @@ export function createTestPlatform({ apiBaseUrl = '' } = {}) {
     ...standIns,
     apiBaseUrl,
     openSqlConnection: async () => ({ ...connection, close() {} }),
+    audio: createHostAudio(),
     fileSystem: new MemoryFileSystem(),
     keyValueStorage: createMemoryStorage(),
     tokenStorage: createPlainTokenStorage(createMemoryStorage()),

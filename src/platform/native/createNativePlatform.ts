@@ -1,9 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Platform } from '../Platform';
+import { getApiBaseUrl } from './apiBaseUrl';
 import { createNativeLifecycle } from './appLifecycle';
+import { createNativeAudio } from './audio';
 import { NativeBluetooth } from './bluetooth';
 import { nativeDeviceInfo } from './deviceInfo';
 import { nativeHaptics, nativeKeepAwake } from './feedback';
+import { createNativeMicrophone } from './microphone';
 import { createNativeFileSystem } from './fileSystem';
 import { createNativeNetworkMonitor } from './network';
 import { nativePermissions } from './permissions';
@@ -13,6 +16,7 @@ import { nativeTokenStorage } from './tokenStorage';
 
 export function createNativePlatform(): Platform {
   return {
+    apiBaseUrl: getApiBaseUrl(),
     openSqlConnection: openNativeSqlConnection,
     keyValueStorage: createAsyncStorage('settings'),
     tokenStorage: nativeTokenStorage,
@@ -21,9 +25,11 @@ export function createNativePlatform(): Platform {
     lifecycle: createNativeLifecycle(),
     timer: nativeTimer,
     permissions: nativePermissions,
+    audio: createNativeAudio(),
     bluetooth: new NativeBluetooth(nativeTimer),
     deviceInfo: nativeDeviceInfo,
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
+    microphone: createNativeMicrophone(),
   };
 }
