@@ -7,13 +7,24 @@ import { Touchable } from './Touchable';
 
 const TICK_WIDTH = 5;
 
-/** Joins its rows with the vertical rule; the gap after it breaks the rule. */
-export function FormSection({ children }: { children: ReactNode }): ReactElement {
+interface FormSectionProps {
+  /** The gap after a section breaks the vertical rule. */
+  hasGap?: boolean;
+  children: ReactNode;
+}
+
+/** Joins its rows with the vertical rule. */
+export function FormSection({ hasGap = true, children }: FormSectionProps): ReactElement {
   const colors = useColors();
   const isCompact = useIsCompactLayout();
   return (
     <View
-      style={[styles.section, isCompact && styles.compactSection, { borderColor: colors.divider }]}
+      style={[
+        styles.section,
+        isCompact && styles.compactSection,
+        !hasGap && styles.gaplessSection,
+        { borderColor: colors.divider },
+      ]}
     >
       {!isCompact && <View style={[styles.rule, { backgroundColor: colors.divider }]} />}
       {children}
@@ -98,6 +109,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     borderTopWidth: layout.ruleWidth,
   },
+  gaplessSection: { marginBottom: 0 },
   rule: {
     position: 'absolute',
     top: 0,

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface Action {
   label: string;
   onPress: () => void;
+  /** For an action whose timing matters, such as tap tempo. */
+  onPressIn?: () => void;
   isDisabled?: boolean;
 }
 
@@ -27,6 +29,7 @@ interface TextActionProps extends Action {
 export function TextAction({
   label,
   onPress,
+  onPressIn,
   isDisabled,
   'aria-label': ariaLabel = label,
   leadingIcon,
@@ -42,6 +45,7 @@ export function TextAction({
       aria-label={ariaLabel}
       disabled={isDisabled}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.target, style]}
     >
       <View

@@ -1,3 +1,20 @@
-export function SetupEditorScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { SetupEditor } from '../features/setups/SetupEditor';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function SetupEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SetupEditor'>): ReactElement {
+  const { setupId } = route.params;
+  return (
+    <SetupEditor
+      setupId={setupId}
+      onBack={() => navigation.goBack()}
+      onChooseSound={slotIndex =>
+        navigation.navigate('SoundPicker', { slotTarget: { setupId, slotIndex } })
+      }
+      onPlay={() => navigation.navigate('LiveMode', { setupId })}
+    />
+  );
 }

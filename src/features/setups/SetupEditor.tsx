@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { EmptyState, NameDialog, Page, PageFooter, PageHeader, Spinner } from '../../components';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { MAX_SLOT_COUNT } from '../../setups/liveSetup';
+import { useIsCompactLayout } from '../../theme';
+import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { SlotList } from './SlotList';
+import { SlotMap } from './SlotMap';
+import { useSetupPresets } from './useSetupPresets';
+
+interface SetupEditorProps {
+  setupId: string;
+  onBack: () => void;
+  onChooseSound: (slotIndex: number) => void;
+  onPlay: () => void;
+}
+
+export function SetupEditor({
+  setupId,
+  onBack,
+  onChooseSound,
+  onPlay,
+}: SetupEditorProps): ReactElement {
+  const { setupCollection, setupLibrary } = useRuntime();
+  const isCompact = useIsCompactLayout();
+  const isLoading = useStore(setupCollection.store, state => state.status === 'loading');
+  const setup = useStore(setupCollection.store, state => state.documents.get(setupId));
+  const filledSlots = useSetupPresets(setup).map(Boolean);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  if (!setup) {
+    return (
+      <Page>
+        {isLoading ? (
+          <Spinner label="Loading setup" />
+        ) : (
+          <EmptyState
+            title="This setup is no longer here"
+            message="It may have been deleted on another phone."
+            action={{ label: 'Back to setups', onPress: onBack }}
+          />
+        )}
+      </Page>
+    );
+  }
+
+  const hasSlots = setup.slots.length > 0;
+  return (
+    <Page
+      isScrollable={!hasSlots}
+      hasMargins={!hasSlots}
+      header={
+        <PageHeader
+          renderDrawing={size => <SlotMap filledSlots={filledSlots} size={Math.min(size, 64)} />}
+          overline="Setup"
+          title={setup.name}
+          status={`${setup.slots.length} of ${MAX_SLOT_COUNT} slots`}
+          backLabel="Live"
+          onBack={onBack}
+        />
+      }
+      footer={
+        <PageFooter
+          primaryAction={{
+            label: 'Play live',
+            onPress: onPlay,
+            isDisabled: !filledSlots.includes(true),
+          }}
+          secondaryAction={{ label: 'Rename', onPress: () => setIsRenaming(true) }}
+        />
+      }
+    >
+      {hasSlots ? (
+        <SlotList setup={setup} onChooseSound={onChooseSound} />
+      ) : (
+        <EmptyState
+          drawing={<CurveImage curve={LOGO_CURVE} size={isCompact ? 96 : 150} isMuted />}
+          title="Choose the first sound"
+          message="Each slot holds a sound with its own volume and transpose."
+          action={{ label: 'Add slot', onPress: () => onChooseSound(0) }}
+        />
+      )}
+      {isRenaming && (
+        <NameDialog
+          title="Rename setup"
+          initialName={setup.name}
+          onConfirm={name =>
+            setupLibrary.renameSetup(setupId, name).then(() => setIsRenaming(false))
+          }
+          onCancel={() => setIsRenaming(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, formatCount, IconButton, Touchable } from '../../components';
+import type { LiveSetup } from '../../setups/liveSetup';
+import { layout, spacing, useColors, useIsCompactLayout } from '../../theme';
+import { SlotMap } from './SlotMap';
+import { useSetupPresets } from './useSetupPresets';
+
+interface SetupRowProps {
+  setup: LiveSetup;
+  isLastPlayed: boolean;
+  onOpen: (setup: LiveSetup) => void;
+  onShowMenu: (setup: LiveSetup) => void;
+}
+
+export const SetupRow = memo(function SetupRowView({
+  setup,
+  isLastPlayed,
+  onOpen,
+  onShowMenu,
+}: SetupRowProps): ReactElement {
+  const colors = useColors();
+  const isCompact = useIsCompactLayout();
+  const presets = useSetupPresets(setup);
+  const presetNames = presets.flatMap(preset => preset?.name ?? []);
+  const summary = formatCount(presetNames.length, 'sound') + (isLastPlayed ? ' · last played' : '');
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${setup.name}, ${summary}`}
+        onPress={() => onOpen(setup)}
+        style={styles.content}
+      >
+        <View
+          style={[
+            styles.drawing,
+            isCompact && styles.compactDrawing,
+            { borderColor: colors.divider },
+          ]}
+        >
+          <SlotMap filledSlots={presets.map(Boolean)} size={46} />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="subheading" numberOfLines={1}>
+            {setup.name}
+          </AppText>
+          {presetNames.length > 0 && (
+            <AppText variant="caption" tone="secondary" numberOfLines={1}>
+              {presetNames.join(', ')}
+            </AppText>
+          )}
+          <AppText variant="label" tone="secondary" numberOfLines={1}>
+            {summary}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="more"
+        label={`Actions for ${setup.name}`}
+        onPress={() => onShowMenu(setup)}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: spacing.lg },
+  content: { flex: 1, flexDirection: 'row' },
+  drawing: {
+    width: layout.formRuleOffset + layout.ruleWidth,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 10,
+    borderRightWidth: layout.ruleWidth,
+  },
+  compactDrawing: { width: 67 },
+  text: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 13, minHeight: 64 },
+  menuButton: { alignItems: 'flex-end', marginLeft: -spacing.md },
+});
