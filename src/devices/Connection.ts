@@ -96,6 +96,12 @@ export class Connection {
     }
   }
 
+  dismissFailure(): void {
+    if (this.store.getState().failure !== null) {
+      this.enterState(IDLE_STATE);
+    }
+  }
+
   forgetDevice(deviceId: string): void {
     if (this.store.getState().device?.id === deviceId) {
       this.enterState(IDLE_STATE);

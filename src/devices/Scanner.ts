@@ -89,6 +89,7 @@ export class Scanner {
       this.store.setState({ devices: [], isSearchComplete: false });
     } else if (!isScanNeeded) {
       this.stopScan();
+      this.store.setState({ isSearchComplete: false });
     } else if (this.store.getState().status === 'idle') {
       this.startScan();
     }
@@ -123,15 +124,14 @@ export class Scanner {
   }
 
   private publishResults(): void {
-    const { timer } = this.dependencies;
+    const { connection, timer } = this.dependencies;
     const timeMs = timer.getTimeMs();
     const isSearchComplete = timeMs - this.scanStartMs >= SEARCH_DURATION_MS;
     this.results.removeExpired(timeMs, this.scanStartMs);
     this.store.setState({ devices: this.results.listDevices(), isSearchComplete });
     this.cancelTimeout = timer.setTimeout(() => this.publishResults(), PUBLISH_INTERVAL_MS);
-    if (isSearchComplete) {
-      this.isSearchRequested = false;
-      this.updateScan();
+    if (isSearchComplete && connection.store.getState().status === 'connected') {
+      this.stopScan();
     }
   }
 

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText, FormRow, Spinner, TextAction } from '../../components';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { spacing } from '../../theme';
+
+/** The last row of the nearby list, and its only row when `isListEmpty`. */
+export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): ReactElement | null {
+  const { connection, scanner } = useRuntime();
+  const { status, isSearchComplete } = useStore(scanner.store);
+  const isConnected = useStore(connection.store, state => state.status === 'connected');
+  const label = isListEmpty ? 'Nearby' : undefined;
+
+  function renderSearchAction(actionLabel: string): ReactElement {
+    return <TextAction label={actionLabel} onPress={() => scanner.requestSearch()} />;
+  }
+
+  if (status === 'failed' || (isListEmpty && isSearchComplete)) {
+    const hasFailed = status === 'failed';
+    return (
+      <FormRow label={label}>
+        <AppText variant="subheading" style={styles.title}>
+          {hasFailed ? 'Couldn’t search' : 'Nothing found'}
+        </AppText>
+        <AppText tone="secondary" style={styles.message}>
+          {hasFailed
+            ? 'Your phone paused the search. It starts again in a few seconds.'
+            : 'Turn the instrument on, put it in Bluetooth MIDI mode and keep it close.'}
+        </AppText>
+        {renderSearchAction('Search again')}
+      </FormRow>
+    );
+  }
+  if (status === 'scanning') {
+    return isSearchComplete ? null : (
+      <FormRow label={label}>
+        <Spinner label="Searching…" />
+      </FormRow>
+    );
+  }
+  return isConnected ? (
+    <FormRow label={label}>{renderSearchAction('Search for others')}</FormRow>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  title: { paddingTop: 11 },
+  message: { marginTop: spacing.xs },
+});
