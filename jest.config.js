@@ -28,6 +28,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testEnvironment: './test/support/canvasKitEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
+      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/react-native-skia/jestSetup.js',

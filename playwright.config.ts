@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { PREVIEW_PORT, PREVIEW_URL } from './test/e2e/support/addresses';
+import { requireServerPython, SERVER_DIRECTORY } from './dev/tools/serverPython';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './test/e2e/support/addresses';
 import { CHROMIUM_ARGUMENTS, findChromium } from './test/e2e/support/chromium';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error';
@@ -22,6 +23,15 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: [
+    {
+      command: `"${requireServerPython()}" -m dev --port ${API_PORT} --database versine_e2e --temporary --rate-limit-multiplier 1000`,
+      cwd: SERVER_DIRECTORY,
+      url: `${API_URL}/health`,
+      reuseExistingServer: API_URL === process.env.E2E_API_URL,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15000 },
+      // The first start renders the sampled packs.
+      timeout: 600000,
+    },
     {
       command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT}`,
       url: `${PREVIEW_URL}/phone.html`,

@@ -1,1 +1,14 @@
-<!DOCTYPE html><title>Versine preview</title>
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Versine preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./panel/startPanel.tsx"></script>
+  </body>
+</html>

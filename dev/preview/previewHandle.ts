@@ -1,6 +1,9 @@
 import type { Runtime } from '../../src/runtime/createRuntime';
 import type { PreviewPlatform } from './createPreviewPlatform';
 
+/** The phone page posts this to its parent once `window.preview` is set. */
+export const PREVIEW_READY_MESSAGE = 'previewReady';
+
 /** What the phone page exposes to the preview panel and to browser tests. */
 export interface PreviewHandle {
   readonly platform: PreviewPlatform;

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { AccountScreen } from '../screens/AccountScreen';
 import { ConnectScreen } from '../screens/ConnectScreen';
 import { LiveSetupsScreen } from '../screens/LiveSetupsScreen';
@@ -16,8 +17,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  // Live Setups offers to resume a performance during which the app was killed.
+  const canResume = Boolean(useRuntime().liveSession.resumeStore.getState().resumePoint);
   return (
     <Tab.Navigator
+      initialRouteName={canResume ? 'Live' : 'Connect'}
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}

@@ -1,3 +1,7 @@
-export function DeleteAccountScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { AccountDeletion } from '../features/account/AccountDeletion';
+import { useCloseScreen } from '../navigation/useCloseScreen';
+
+export function DeleteAccountScreen(): ReactElement {
+  return <AccountDeletion onClose={useCloseScreen()} />;
 }

@@ -1,3 +1,6 @@
-export function OnboardingScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { Onboarding } from '../features/onboarding/Onboarding';
+
+export function OnboardingScreen(): ReactElement {
+  return <Onboarding />;
 }
