@@ -73,6 +73,7 @@ export class SoundSelection {
 
   dispose(): void {
     this.generation++;
+    this.draftSettings = null;
     this.cancelPreviewTimeout?.();
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
   }
@@ -127,8 +128,15 @@ export class SoundSelection {
     }
   }
 
-  /** Drops any draft or preview, and returns to the last available selection or the default sound. */
-  async restoreSelection(): Promise<void> {
+  /** Returns to the selection from before the draft, unless another has been made since. */
+  async discardDraft(): Promise<void> {
+    if (this.draftSettings) {
+      await this.restoreSelection();
+    }
+  }
+
+  /** Selects the last sound that was available, or else the default sound. */
+  private async restoreSelection(): Promise<void> {
     const item = this.findStoredSound() ?? this.findDefaultSound();
     if (item) {
       await this.selectSound(item);

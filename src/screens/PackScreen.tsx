@@ -1,3 +1,21 @@
-export function PackScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { EmptyState, Page } from '../components';
+import { PackPage } from '../features/packs/PackPage';
+import type { RootScreenProps } from '../navigation/routes';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+export function PackScreen({ navigation, route }: RootScreenProps<'Pack'>): ReactElement {
+  const pack = useStore(useRuntime().inventory, state => state.packs.get(route.params.packId));
+  if (!pack) {
+    return (
+      <Page>
+        <EmptyState
+          title="This pack is no longer available"
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </Page>
+    );
+  }
+  return <PackPage pack={pack} onBack={navigation.goBack} />;
 }

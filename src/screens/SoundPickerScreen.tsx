@@ -1,3 +1,50 @@
-export function SoundPickerScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Page, PageHeader } from '../components';
+import { SectionTabs } from '../features/browser/SectionTabs';
+import { SelectionFooter } from '../features/browser/SelectionFooter';
+import { SoundBrowser } from '../features/browser/SoundBrowser';
+import { PresetList } from '../features/library/PresetList';
+import { CurveImage, LOGO_CURVE } from '../features/soundDrawing';
+import type { RootScreenProps } from '../navigation/routes';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+const SECTIONS = ['library', 'browse'] as const;
+
+export function SoundPickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SoundPicker'>): ReactElement {
+  const { slotTarget } = route.params;
+  const hasPresets = useStore(
+    useRuntime().presetCollection.store,
+    state => state.documents.size > 0,
+  );
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>(
+    hasPresets ? 'library' : 'browse',
+  );
+  return (
+    <Page
+      isScrollable={false}
+      hasMargins={false}
+      header={
+        <>
+          <PageHeader
+            renderDrawing={size => <CurveImage curve={LOGO_CURVE} size={size} isMuted />}
+            overline={`Slot ${slotTarget.slotIndex + 1}`}
+            title="Choose a sound"
+            onBack={navigation.goBack}
+          />
+          <SectionTabs sections={SECTIONS} section={section} onChange={setSection} />
+        </>
+      }
+      footer={section === 'browse' && <SelectionFooter slotTarget={slotTarget} />}
+    >
+      {section === 'browse' ? (
+        <SoundBrowser />
+      ) : (
+        <PresetList slotTarget={slotTarget} onBrowse={() => setSection('browse')} />
+      )}
+    </Page>
+  );
 }

@@ -257,12 +257,12 @@ describe('edits', () => {
     expect(library.midiRouter.sound?.engineParams.filter.cutoffHz).toBe(500);
   });
 
-  test('drops the draft when the selection is restored', async () => {
+  test('returns to the saved settings when the draft is discarded', async () => {
     const library = await launchLibrary();
     await library.selectSound('lead');
     await library.soundSelection.selectSound(getSound(library, 'lead'), DARK_SETTINGS);
 
-    await library.soundSelection.restoreSelection();
+    await library.soundSelection.discardDraft();
 
     expect(library.midiRouter.sound?.engineParams.filter.cutoffHz).toBe(20000);
   });

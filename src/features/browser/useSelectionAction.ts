@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import type { Action } from '../../components';
+import type { RootStackParamList, SlotTarget } from '../../navigation/routes';
+import { isPreset, type ResolvedSound, type SoundOrPreset } from '../../presets/soundInventory';
+import type { SelectionState } from '../../presets/SoundSelection';
+import { useRuntime } from '../../runtime/RuntimeContext';
+
+export interface SelectionContext {
+  /** The setup slot for which the user is choosing a sound. */
+  slotTarget?: SlotTarget;
+  /** The pack whose page is open, and which therefore needs no link. */
+  openPackId?: string;
+}
+
+interface SelectionAction {
+  action: Action | null;
+  errorMessage: string | null;
+}
+
+/** Returns the next step for the selected sound. */
+export function useSelectionAction(
+  item: SoundOrPreset,
+  { availability, pack }: ResolvedSound,
+  status: SelectionState['status'],
+  { slotTarget, openPackId }: SelectionContext,
+): SelectionAction {
+  const { setupLibrary, soundSelection } = useRuntime();
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const [fillStatus, setFillStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+
+  async function fillSlot({ setupId, slotIndex }: SlotTarget): Promise<void> {
+    setFillStatus('saving');
+    try {
+      await setupLibrary.fillSlot(setupId, slotIndex, item.id);
+      navigation.popTo('SetupEditor', { setupId });
+    } catch {
+      setFillStatus('failed');
+    }
+  }
+
+  function getAction(): Action | null {
+    if (status === 'offline' || status === 'failed') {
+      return { label: 'Try again', onPress: () => void soundSelection.selectSound(item) };
+    }
+    if (availability !== 'available') {
+      const label = availability === 'notOwned' ? 'Unlock' : 'Get pack';
+      return pack && pack.id !== openPackId
+        ? { label, onPress: () => navigation.navigate('Pack', { packId: pack.id }) }
+        : null;
+    }
+    if (!isPreset(item)) {
+      return {
+        label: 'Add to library',
+        onPress: () => navigation.navigate('SoundEditor', { soundId: item.id, slotTarget }),
+      };
+    }
+    if (slotTarget) {
+      return {
+        label: `Use in slot ${slotTarget.slotIndex + 1}`,
+        onPress: () => void fillSlot(slotTarget),
+        isDisabled: fillStatus === 'saving',
+      };
+    }
+    return {
+      label: 'Edit',
+      onPress: () => navigation.navigate('SoundEditor', { presetId: item.id }),
+    };
+  }
+
+  return {
+    action: getAction(),
+    errorMessage: fillStatus === 'failed' ? 'The slot could not be saved. Try again.' : null,
+  };
+}

@@ -1,0 +1,180 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { CatalogSound } from '../../catalog/catalogTypes';
+import {
+  Banner,
+  FormSection,
+  Page,
+  PageHeader,
+  SegmentedControl,
+  TextAction,
+  TextField,
+} from '../../components';
+import type { SlotTarget } from '../../navigation/routes';
+import type { Preset } from '../../presets/preset';
+import { getUnavailableReason } from '../../presets/soundInventory';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { EngineParams } from '../../synth/engineParams';
+import { layout, spacing, useIsCompactLayout } from '../../theme';
+import { getNameError, normalizeName } from '../../utilities/documentName';
+import { AuditionKeyboard } from '../browser/AuditionKeyboard';
+import { useIsInstrumentConnected } from '../browser/useIsInstrumentConnected';
+import { useIsSystemKeyboardVisible } from '../browser/useIsSystemKeyboardVisible';
+import { useResolvedSound } from '../browser/useResolvedSound';
+import { SoundDrawing } from '../soundDrawing';
+import { EditorFooter } from './EditorFooter';
+import { EffectSections } from './EffectSections';
+import { GrooveSection } from './GrooveSection';
+import { EnvelopeSection, FilterSection, VoiceSection } from './SynthSections';
+import { useSoundDraft } from './useSoundDraft';
+
+const TAB_OPTIONS = [
+  { value: 'synth', label: 'Synth' },
+  { value: 'effects', label: 'Effects' },
+  { value: 'groove', label: 'Groove' },
+] as const;
+
+/** What the editor opened. It does not follow later changes, so sync never moves a control. */
+export interface EditorSource {
+  baseSound: CatalogSound;
+  engineParams: EngineParams;
+  /** Null for a catalogue sound. */
+  original: Preset | null;
+}
+
+export function SoundEditor({
+  baseSound,
+  engineParams,
+  original,
+  slotTarget,
+}: EditorSource & { slotTarget?: SlotTarget }): ReactElement {
+  const { presetLibrary } = useRuntime();
+  const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
+  const resolved = useResolvedSound(baseSound);
+  const [initialName] = useState(() => original?.name ?? presetLibrary.suggestName(baseSound.name));
+  const draft = useSoundDraft({
+    baseSound,
+    availability: resolved.availability,
+    initialName,
+    initialSettings: engineParams,
+  });
+  const { settings, changeSettings } = draft;
+  const draftParams = useMemo(() => ({ ...engineParams, ...settings }), [engineParams, settings]);
+  const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('synth');
+
+  // The keys follow the connection until the user shows or hides them.
+  const [keysPreference, setKeysPreference] = useState<boolean | null>(null);
+  const isInstrumentConnected = useIsInstrumentConnected();
+  const areKeysShown = keysPreference ?? !isInstrumentConnected;
+  const isSystemKeyboardVisible = useIsSystemKeyboardVisible();
+  const unavailableReason = getUnavailableReason(resolved);
+  const savedStatus = original ? 'Saved' : 'New sound';
+
+  const header = (
+    <>
+      <PageHeader
+        renderDrawing={size => (
+          <SoundDrawing
+            engineParams={draftParams}
+            category={baseSound.category}
+            size={size}
+            isAnimated
+          />
+        )}
+        overline="Sound"
+        title={normalizeName(draft.name) || 'Untitled'}
+        status={draft.isEdited ? 'Edited' : savedStatus}
+        onBack={navigation.goBack}
+      />
+      <View style={[styles.tabs, !isCompact && styles.indentedTabs]}>
+        <TextAction
+          label="Keys"
+          aria-label={areKeysShown ? 'Hide keys' : 'Show keys'}
+          trailingIcon={areKeysShown ? 'chevronDown' : 'chevronUp'}
+          onPress={() => setKeysPreference(!areKeysShown)}
+          style={[styles.keysAction, !isCompact && styles.keysActionInLabelColumn]}
+        />
+        <SegmentedControl
+          role="tab"
+          label="Editor sections"
+          options={TAB_OPTIONS}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+    </>
+  );
+  const footer = (
+    <>
+      {areKeysShown && !isSystemKeyboardVisible && <AuditionKeyboard />}
+      <EditorFooter
+        draft={draft}
+        baseSoundId={baseSound.id}
+        original={original}
+        isLocked={resolved.availability === 'notOwned'}
+        slotTarget={slotTarget}
+      />
+    </>
+  );
+
+  return (
+    <Page header={header} footer={footer} isScrollable={false} hasMargins={false}>
+      <ScrollView
+        key={tab}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
+        {unavailableReason && (
+          <Banner
+            title="This sound can’t play"
+            message={unavailableReason}
+            action={{
+              label: 'Open pack',
+              onPress: () => navigation.navigate('Pack', { packId: baseSound.packId }),
+            }}
+          />
+        )}
+        {tab === 'synth' && (
+          <>
+            <FormSection>
+              <TextField
+                label="Name"
+                value={draft.name}
+                onChangeText={draft.setName}
+                error={getNameError(draft.name)}
+                selectTextOnFocus
+                autoCorrect={false}
+                returnKeyType="done"
+              />
+            </FormSection>
+            <EnvelopeSection envelope={settings.envelope} onChange={changeSettings} />
+            <FilterSection filter={settings.filter} onChange={changeSettings} />
+            <VoiceSection
+              voiceMode={settings.voiceMode}
+              glideSeconds={settings.glideSeconds}
+              onChange={changeSettings}
+            />
+          </>
+        )}
+        {tab === 'effects' && (
+          <EffectSections effects={settings.effects} onChange={changeSettings} />
+        )}
+        {tab === 'groove' && <GrooveSection groove={settings.groove} onChange={changeSettings} />}
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row-reverse', justifyContent: 'space-between', marginTop: -spacing.md },
+  indentedTabs: { flexDirection: 'row', justifyContent: 'flex-start' },
+  keysAction: { alignItems: 'flex-end' },
+  keysActionInLabelColumn: {
+    width: layout.labelColumnWidth,
+    marginRight: layout.valueColumnOffset - layout.labelColumnWidth,
+  },
+  content: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.xs },
+});
