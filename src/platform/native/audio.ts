@@ -69,7 +69,6 @@ function createAudioSession(): AudioSession {
         await PlaybackNotificationManager.show({
           title: 'Versine',
           artist: 'Sound stays on while the screen is locked',
-          androidSmallIcon: 'ic_notification',
           state: 'playing',
         });
       } else {

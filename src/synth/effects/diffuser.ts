@@ -1,4 +1,5 @@
 import type { AudioBuffer, AudioContext, ConvolverNode } from 'react-native-audio-api';
+import { createRandomGenerator } from '../random';
 
 export const DIFFUSION_SECONDS = 0.08;
 
@@ -9,14 +10,12 @@ const impulseResponses = new WeakMap<AudioContext, AudioBuffer>();
 
 /** Writes a shaped burst of random signs, with an energy of 1. */
 function writeNoiseBurst(samples: Float32Array, seed: number): void {
-  let state = seed;
+  const getRandom = createRandomGenerator(seed);
   let energy = 0;
   for (let frame = 0; frame < samples.length; frame++) {
-    // The Park-Miller generator: the reverb sounds the same on every launch.
-    state = (state * 48271) % 2147483647;
     const position = frame / samples.length;
     const envelope = Math.min(1, position / ATTACK_FRACTION) * Math.sqrt(1 - position);
-    samples[frame] = state > 2147483647 / 2 ? envelope : -envelope;
+    samples[frame] = getRandom() < 0.5 ? envelope : -envelope;
     energy += envelope * envelope;
   }
   const scale = 1 / Math.sqrt(energy);

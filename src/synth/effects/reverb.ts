@@ -16,16 +16,21 @@ const MEAN_LOOP_SECONDS = LOOP_SECONDS.reduce((sum, seconds) => sum + seconds) /
 const LONGEST_LOOP_SECONDS = Math.max(...LOOP_SECONDS);
 /** `decaySeconds` is the time to fall by this much. */
 const DECAY_DB = 60;
+/** The level of the undelayed input, at which the early reflections lead evenly into the tail. */
+const EARLY_GAIN = 0.6;
+/** Below 1, to leave headroom for a held note that lands on a resonance. */
+const RESPONSE_ENERGY = 0.5;
+const DECAY_TIME_CONSTANT_SECONDS = 0.04;
 
 function getLoopGain(loopSeconds: number, decaySeconds: number): number {
   return 10 ** ((-DECAY_DB / 20) * (loopSeconds / decaySeconds));
 }
 
-/** Scales the impulse response to an energy near 1, so that a long decay is not louder. */
+/** Scales the impulse response to RESPONSE_ENERGY, so that a long decay is not louder. */
 function getOutputGain(decaySeconds: number): number {
   const loopEnergy = getLoopGain(MEAN_LOOP_SECONDS, decaySeconds) ** 2;
   const tailEnergy = ((4 / LINE_COUNT) * loopEnergy) / (1 - loopEnergy);
-  return 1 / Math.sqrt(1 + tailEnergy);
+  return Math.sqrt(RESPONSE_ENERGY / (EARLY_GAIN ** 2 + tailEnergy));
 }
 
 /**
@@ -70,7 +75,10 @@ export const reverb: EffectDefinition<EffectParams<'reverb'>> = {
 
     // The junction is the only tap, so rendering enters every cycle there and all have one latency.
     const output = nodes.createGain();
-    junction.connect(nodes.addNode(createDiffuser(context))).connect(output);
+    const diffuser = nodes.addNode(createDiffuser(context));
+    junction.connect(diffuser).connect(output);
+    // The junction carries the whole input, so this cancels all but EARLY_GAIN of it.
+    inputFilter.connect(nodes.createGain(((1 - EARLY_GAIN) * 2) / LINE_COUNT)).connect(diffuser);
     const junctionMakeup = LINE_COUNT / 2;
     const level = nodes.smooth(output.gain, junctionMakeup * getOutputGain(params.decaySeconds));
 
@@ -78,9 +86,14 @@ export const reverb: EffectDefinition<EffectParams<'reverb'>> = {
       output,
       update({ decaySeconds, dampingHz, preDelaySeconds }) {
         preDelay.setDelay(preDelaySeconds);
-        lines.forEach(line => line.gain.setTarget(getLoopGain(line.loopSeconds, decaySeconds)));
+        lines.forEach(line =>
+          line.gain.setTarget(
+            getLoopGain(line.loopSeconds, decaySeconds),
+            DECAY_TIME_CONSTANT_SECONDS,
+          ),
+        );
         cutoffs.forEach(cutoff => cutoff.setTarget(dampingHz, CUTOFF_TIME_CONSTANT_SECONDS));
-        level.setTarget(junctionMakeup * getOutputGain(decaySeconds));
+        level.setTarget(junctionMakeup * getOutputGain(decaySeconds), DECAY_TIME_CONSTANT_SECONDS);
       },
     };
   },
