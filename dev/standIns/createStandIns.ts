@@ -3,6 +3,7 @@ import { DeviceInfoStandIn } from './DeviceInfoStandIn';
 import { foregroundTimer } from './foregroundTimer';
 import { SimulatedHaptics, SimulatedKeepAwake } from './simulatedFeedback';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
+import { SimulatedMicrophone } from './SimulatedMicrophone';
 import { createSimulatedNetwork } from './simulatedNetwork';
 import { createSimulatedPermissions } from './simulatedPermissions';
 
@@ -18,6 +19,7 @@ export function createStandIns() {
     deviceInfo: new DeviceInfoStandIn(),
     haptics: new SimulatedHaptics(),
     keepAwake: new SimulatedKeepAwake(),
+    microphone: new SimulatedMicrophone(),
   };
 }
 
