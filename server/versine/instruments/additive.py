@@ -51,7 +51,7 @@ def render_partials(frequencies_hz: Signal, envelopes: ComplexArray) -> Signal:
     """Sum sines with complex envelopes: a row for each block boundary, a column for each partial.
 
     Every block is a weighted sum of the same short sinusoids, so the whole sample is one matrix
-    product. That is about 50 times faster than evaluating each partial at each frame.
+    product, which is far cheaper than evaluating each partial at each frame.
     """
     block_count = len(envelopes) - 1
     block_rotations = np.tile(np.exp(2j * np.pi * frequencies_hz / BLOCK_RATE), (block_count, 1))

@@ -36,7 +36,7 @@ class DenseModes(Definition):
     def render(self, note: Note, decay_seconds: float, random: np.random.Generator) -> Signal:
         low_ratio, high_ratio = self.ratios
         ratios = low_ratio * (high_ratio / low_ratio) ** np.sqrt(random.random(self.count))
-        amplitudes = ratios**-0.6 * np.exp(2j * np.pi * random.random(self.count))
+        amplitudes = ratios**-1.0 * np.exp(2j * np.pi * random.random(self.count))
         decays_seconds = decay_seconds * (ratios / low_ratio) ** -0.3
         modes = render_modes(note, note.frequency_hz * ratios, amplitudes, decays_seconds)
         gain = convert_db_to_gain(self.level_db) * note.velocity / get_rms(modes[:REFERENCE_FRAMES])

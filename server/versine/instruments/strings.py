@@ -69,7 +69,8 @@ class StringModel(Definition):
         numbers = np.arange(1.0, partial_count + 1)
         stiffness = interpolate_key_curve(self.inharmonicity, note.note_number)
         stretch = np.sqrt((1 + stiffness * numbers**2) / (1 + stiffness))
-        frequencies_hz = fundamental_hz * numbers * stretch
+        # Quantising first keeps a slow beat from becoming a fast one across two loop bins.
+        frequencies_hz = note.quantize_to_loop(fundamental_hz * numbers * stretch)
 
         # The body shifts the phase of each partial, which also keeps the crest factor low.
         phases = np.exp(2j * np.pi * random.random(partial_count))

@@ -35,6 +35,8 @@ from versine.instruments.parameters import (
 
 WAVETABLE_FRAMES = 4096
 MAX_HARMONIC_COUNT = 200
+VIBRATO_ONSET_SECONDS = 0.5
+LEVELING_BANDWIDTH_HZ = 7
 CENTS_TO_RATIO = np.log(2) / 1200
 # A blown pipe's even harmonics return above the cutoff of its tone holes.
 TONE_HOLE_CUTOFF_HZ = 1800
@@ -79,7 +81,10 @@ class SustainedModel(Definition):
             source += self._render_player(note, wavetables, player_index, random)
         source_rms = float(np.std(source[-note.period_blocks * BLOCK_FRAMES :]))
         source += source_rms * self._render_air(note, random)
-        return add_noise_bursts(self.body.filter_signal(source), self.noises, note, random)
+        tone = self.body.filter_signal(source)
+        if self.player_count > 1:
+            tone *= get_leveling_gains(note, tone)
+        return add_noise_bursts(tone, self.noises, note, random)
 
     def _create_wavetables(self, note: Note) -> tuple[Signal, Signal]:
         """Return one cycle of the dull tone at the onset, and what full pressure adds to it."""
@@ -116,7 +121,9 @@ class SustainedModel(Definition):
         rate_hz = float(note.quantize_to_loop(np.array(rate_hz)))
         vibrato_cycles = rate_hz * times + random.random()
         vibrato_cycles += 0.04 * create_fluctuation(note, 1.5, random)
-        vibrato = np.sin(2 * np.pi * vibrato_cycles) * create_ramp(note, 0.5)
+        vibrato = np.sin(2 * np.pi * vibrato_cycles)
+        if self.player_count == 1:
+            vibrato *= create_ramp(note, VIBRATO_ONSET_SECONDS)
 
         cents = self.vibrato_cents * vibrato
         cents += self.jitter_cents * create_fluctuation(note, 4, random)
@@ -142,6 +149,15 @@ class SustainedModel(Definition):
         attack_seconds = interpolate_key_curve(self.attack_seconds, note.note_number)
         envelope = convert_db_to_gain(self.air_db) * create_ramp(note, attack_seconds / 2)
         return envelope * np.resize(noise, note.frame_count)
+
+
+def get_leveling_gains(note: Note, tone: Signal) -> Signal:
+    """Undo the slow swells of a few players' interference, which would reveal the loop."""
+    period_frames = note.period_blocks * BLOCK_FRAMES
+    last_period = np.roll(tone[-period_frames:], len(tone) % period_frames)
+    smoothing = np.exp(-((get_bin_frequencies(period_frames) / LEVELING_BANDWIDTH_HZ) ** 2))
+    power = scipy.fft.irfft(scipy.fft.rfft(last_period**2) * smoothing)
+    return np.resize(np.asarray(power**-0.45, np.float64), len(tone))
 
 
 def create_ramp(note: Note, duration_seconds: float) -> Signal:
