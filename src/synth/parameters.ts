@@ -119,6 +119,7 @@ export const PARAMETERS = {
     drive: defineParameter(0, 1, 0, 'ratio'),
     noiseLevel: defineParameter(0, 2, 0, 'factor'),
     metalLevel: defineParameter(0, 2, 0, 'factor'),
+    metalSemitones: defineParameter(-24, 24, 0, 'semitones'),
     noiseAttackSeconds: defineParameter(0.001, 1, 0.001, 'seconds'),
     noiseDecaySeconds: defineParameter(0.005, 6, 0.2, 'seconds'),
     noiseCutoffHz: defineParameter(20, 20000, 3000, 'hertz'),

@@ -1,9 +1,11 @@
 import type { SourceOfType } from './engineParams';
 
-export type PeriodicSource = SourceOfType<'wave' | 'harmonics'>;
+export type WaveSpectrum =
+  | Pick<SourceOfType<'wave'>, 'type' | 'shape' | 'pulseWidth'>
+  | Pick<SourceOfType<'harmonics'>, 'type' | 'amplitudes'>;
 
 /** Returns the signed, unnormalised amplitude of a harmonic; `harmonic` 1 is the fundamental. */
-export function getHarmonicAmplitude(source: PeriodicSource, harmonic: number): number {
+export function getHarmonicAmplitude(source: WaveSpectrum, harmonic: number): number {
   if (source.type === 'harmonics') {
     return source.amplitudes[harmonic - 1] ?? 0;
   }

@@ -1,0 +1,53 @@
+import { convertPitchToFrequency } from '../../midi/pitch';
+import type { SourceOfType } from '../engineParams';
+import { scheduleEnvelope, setInitialValue } from '../envelope';
+import type { SynthEnvironment } from '../SynthEnvironment';
+import { getOctavesFromMiddleC, getVelocityGain } from '../tracking';
+import { getMaxPartialHz } from './bandLimit';
+import type { SoundSource } from './SoundSource';
+
+/** Two-operator FM: a sine carrier at the played pitch, and a modulator at `ratio` times it. */
+export function createFmSource(
+  { context, buffers }: SynthEnvironment,
+  params: SourceOfType<'fm'>,
+): SoundSource {
+  const maxPartialHz = getMaxPartialHz(context.sampleRate);
+
+  return {
+    prepare: () => [],
+
+    render(graph, { note, pitch, decayScale }, destination) {
+      const carrierHz = convertPitchToFrequency(pitch);
+      if (carrierHz > maxPartialHz) {
+        return null;
+      }
+      const carrier = graph.addOscillator(carrierHz, 0, destination);
+      const modulatorHz = carrierHz * params.ratio;
+      const trackedIndex =
+        params.index *
+        getVelocityGain(note.velocity, params.velocityToIndex) *
+        2 ** (-params.keyToIndex * getOctavesFromMiddleC(pitch));
+      // Carson's rule: the sidebands reach (index + 1) times the modulator above the carrier.
+      const index = Math.min(trackedIndex, (maxPartialHz - carrierHz) / modulatorHz - 1);
+      if (index <= 0) {
+        return null;
+      }
+      const deviation = graph.addModulationGain(carrier.frequency);
+      if (params.indexEnvelope) {
+        const { indexEnvelope } = params;
+        scheduleEnvelope(
+          deviation.gain,
+          index * modulatorHz,
+          indexEnvelope,
+          decayScale,
+          graph.time,
+        );
+      } else {
+        setInitialValue(deviation.gain, index * modulatorHz);
+      }
+      // A cosine on the frequency is a sine on the phase, which has no DC offset at whole ratios.
+      graph.addWavetable(buffers.getCosine(), modulatorHz, 0, 0, deviation);
+      return null;
+    },
+  };
+}
