@@ -1,17 +1,17 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 
 from dev.databases import drop_database, ensure_database
-from tests.support.builders import SignedInUser
-from versine.accounts.auth_sessions import create_auth_session, encode_token
-from versine.accounts.models import User
+from dev.mail_sink import MailSink
+from tests.support.builders import add_signed_in_user, build_settings
 from versine.app import create_app
 from versine.database import create_database_engine, create_session_factory, migrate_database
 from versine.models import metadata
 from versine.purchases.stores import Stores
-from versine.settings import Settings, StorageSettings, load_settings
+from versine.settings import StorageSettings, load_settings
 from versine.startup import StartupError
 
 
@@ -45,22 +45,41 @@ def session_factory(engine):
     return create_session_factory(engine)
 
 
-@pytest.fixture
-def settings(database_url, session_factory, tmp_path):
-    return Settings(
-        database_url=database_url,
-        pack_directory=tmp_path / "packs",
-        secret_key="test-secret-key-of-at-least-32-bytes",
-        broker_url="memory://",
-        mail_sender="Versine <no-reply@example.com>",
-        smtp_host="127.0.0.1",
-        smtp_security="none",
-    )
+@pytest.fixture(scope="session")
+def mail_sink():
+    sink = MailSink()
+    with sink.serve():
+        yield sink
 
 
 @pytest.fixture
-def app(settings):
-    return create_app(settings, Stores())
+def inbox(mail_sink):
+    """The messages that the real SMTP server has received during the test."""
+    mail_sink.messages.clear()
+    return mail_sink.messages
+
+
+@pytest.fixture
+def settings(database_url, session_factory, mail_sink, tmp_path):
+    return build_settings(database_url, tmp_path / "packs", mail_sink.port)
+
+
+@pytest.fixture
+def stores():
+    return Stores()
+
+
+@pytest.fixture
+def app(settings, stores):
+    """Celery tasks run in this process, before the test client's call returns."""
+    app = create_app(settings, stores)
+    app.state.celery.conf.update(task_always_eager=True, task_eager_propagates=True)
+    return app
+
+
+@pytest.fixture
+def run_task(app):
+    return lambda name: app.state.celery.tasks[name]()
 
 
 @pytest.fixture
@@ -71,15 +90,7 @@ def client(app):
 
 @pytest.fixture
 def create_user(session_factory, settings):
-    def create(email=None):
-        with session_factory.begin() as session:
-            user = User(email=email or f"{uuid4().hex}@example.com", password_hash="")
-            session.add(user)
-            session.flush()
-            token = encode_token(create_auth_session(session, user.id), settings.secret_key)
-        return SignedInUser(user.id, user.email, token)
-
-    return create
+    return partial(add_signed_in_user, session_factory, settings.secret_key)
 
 
 @pytest.fixture

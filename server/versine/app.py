@@ -5,8 +5,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from versine import health
+from versine.accounts import deletion_page
 from versine.accounts.router import router as accounts_router
 from versine.catalog.response_cache import CatalogResponseCache
 from versine.catalog.router import router as catalog_router
@@ -26,6 +28,7 @@ from versine.sync.router import router as sync_router
 ROUTERS = [
     health.router,
     accounts_router,
+    deletion_page.router,
     catalog_router,
     packs_router,
     sync_router,
@@ -61,6 +64,7 @@ def create_routes() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=deletion_page.STATIC_DIRECTORY), name="static")
     return app
 
 

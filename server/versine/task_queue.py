@@ -28,7 +28,7 @@ class TaskQueue:
 
     def _publish_task(self, name: TaskName, row_id: UUID) -> None:
         try:
-            self.celery.tasks[name].apply_async([str(row_id)], retry=False)
+            self.celery.tasks[name].apply_async((str(row_id),), retry=False)
         except Exception:
             # The row records the pending work, and a periodic task finds it.
             logger.exception("Publishing task %s for row %s failed", name, row_id)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from versine.purchases.models import Purchase
@@ -23,6 +24,6 @@ def list_entitling_purchases(session: Session, user_id: UUID) -> Sequence[Purcha
     """Returns the earliest valid purchase of each pack that the user owns."""
     return session.scalars(
         select_valid_purchases(user_id)
-        .distinct(Purchase.pack_id)
+        .ext(distinct_on(Purchase.pack_id))
         .order_by(Purchase.pack_id, Purchase.verified_at)
     ).all()

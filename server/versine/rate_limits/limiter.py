@@ -22,6 +22,16 @@ RATE_LIMITED_RESPONSE = describe_errors(
 )
 
 
+class RateLimitedError(ApiError):
+    def __init__(self, retry_seconds: int) -> None:
+        super().__init__(
+            429,
+            "rate_limited",
+            f"Too many requests; retry in {retry_seconds} s",
+            headers={"Retry-After": str(retry_seconds)},
+        )
+
+
 @dataclass(frozen=True)
 class RateLimit:
     name: str
@@ -36,7 +46,7 @@ class RateLimiter:
     multiplier: int = 1
 
     def enforce_limit(self, limit: RateLimit, subject: str) -> None:
-        """Counts one request by `subject`, and raises a 429 ApiError past `limit`.
+        """Counts one request by `subject`, and raises RateLimitedError past `limit`.
 
         The count commits on its own, so a request that fails later still counts.
         """
@@ -63,13 +73,7 @@ class RateLimiter:
         with self.session_factory.begin() as session:
             request_count, expires_at, now = session.execute(statement).one()
         if request_count > limit.max_request_count * self.multiplier:
-            retry_seconds = math.ceil((expires_at - now).total_seconds())
-            raise ApiError(
-                429,
-                "rate_limited",
-                f"Too many requests; retry in {retry_seconds} s",
-                headers={"Retry-After": str(retry_seconds)},
-            )
+            raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
 
 
 def delete_expired_counters(session: Session) -> None:
