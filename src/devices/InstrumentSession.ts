@@ -1,6 +1,6 @@
 import { PacketDecoder } from '../midi/PacketDecoder';
-import { DEFAULT_BEND_RANGE } from '../midi/constants';
 import { encodePackets } from '../midi/encodePackets';
+import { GENERIC_PROFILE } from '../midiRouting/DeviceInput';
 import type { InputProfile, MidiRouter } from '../midiRouting/MidiRouter';
 import type { BluetoothLink } from '../platform/bluetooth';
 import type { Timer } from '../platform/timer';
@@ -10,14 +10,6 @@ import type { InstrumentSettings } from './instrumentSettings';
 import { createSettingsMessages } from './smartInstrumentProtocol';
 
 const SETTINGS_WRITE_INTERVAL_MS = 100;
-
-const GENERIC_PROFILE: InputProfile = {
-  bendRange: DEFAULT_BEND_RANGE,
-  smoothing: 0,
-  curve: 'linear',
-  midiChannel: null,
-  isMpeEnabled: false,
-};
 
 export interface SessionDependencies {
   readonly midiRouter: Pick<MidiRouter, 'receiveMessage' | 'setInputProfile' | 'resetInput'>;
@@ -79,8 +71,8 @@ export class InstrumentSession {
   }
 }
 
-function createInputProfile({ settings, isMpeEnabled }: SavedDevice): InputProfile {
-  const profile = { ...GENERIC_PROFILE, ...settings, isMpeEnabled };
+function createInputProfile({ id, settings, isMpeEnabled }: SavedDevice): InputProfile {
+  const profile = { ...GENERIC_PROFILE, ...settings, deviceId: id, isMpeEnabled };
   // MPE spreads the notes over the channels.
   return isMpeEnabled ? { ...profile, midiChannel: null } : profile;
 }

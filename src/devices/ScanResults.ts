@@ -3,6 +3,8 @@ import type { Device, NearbyDevice } from './device';
 import { isSmartInstrumentAdvertisement } from './smartInstrumentProtocol';
 
 const EXPIRY_MS = 8_000;
+/** How long a new scan has to confirm the results of the previous one. */
+const CONFIRMATION_MS = 2_000;
 const UNNAMED_DEVICE_NAME = 'Unnamed instrument';
 // eslint-disable-next-line no-control-regex -- Firmware pads names with NUL.
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f]/g;
@@ -35,9 +37,12 @@ export class ScanResults {
 
   /** A device that the system holds is reported only at the start of each scan. */
   removeExpired(timeMs: number, scanStartMs: number): void {
+    if (timeMs - scanStartMs < CONFIRMATION_MS) {
+      return;
+    }
     for (const { deviceId, rssi, lastSeenMs } of this.results.values()) {
       const isHeldBySystem = rssi === null && lastSeenMs >= scanStartMs;
-      if (!isHeldBySystem && timeMs - Math.max(lastSeenMs, scanStartMs) >= EXPIRY_MS) {
+      if (!isHeldBySystem && timeMs - lastSeenMs >= EXPIRY_MS) {
         this.results.delete(deviceId);
       }
     }

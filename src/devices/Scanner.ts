@@ -83,7 +83,7 @@ export class Scanner {
     const isScanNeeded =
       status === 'disconnected' || (status === 'connected' && this.isSearchRequested);
 
-    if (!canScan) {
+    if (!canScan || status === 'reconnecting') {
       this.stopScan();
       this.results.clear();
       this.store.setState({ devices: [], isSearchComplete: false });

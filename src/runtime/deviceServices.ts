@@ -43,7 +43,9 @@ export async function createDeviceServices({
 
   return {
     services: { bluetoothStatus, savedDevices, connection, scanner },
-    start: () => void bluetoothStatus.refresh(),
+    start() {
+      void bluetoothStatus.refresh();
+    },
     async dispose() {
       scanner.dispose();
       connection.dispose();

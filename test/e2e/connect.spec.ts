@@ -30,7 +30,7 @@ async function expectSilence(page: Page) {
 async function launchWithSine(phone: Phone) {
   await phone.launch();
   await phone.openTab('Sounds');
-  await phone.page.getByRole('textbox').or(phone.page.getByRole('searchbox')).fill('Pure Sine');
+  await phone.page.getByRole('searchbox').fill('Pure Sine');
   await phone.page
     .getByRole('button', { name: /^Pure Sine/ })
     .first()

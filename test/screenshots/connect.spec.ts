@@ -29,6 +29,13 @@ test('connecting', async ({ phone, page }) => {
 
   await expect(phone.getText('Couldn’t connect')).toBeVisible({ timeout: 15_000 });
   await captureScene(page, 'connect-failed');
+
+  await page.evaluate(() => {
+    window.preview!.platform.bluetooth.setConnectionDelay(0);
+    window.preview!.platform.bluetooth.setConnectionFailure('pairingRemoved');
+  });
+  await phone.tapButton('Try again');
+  await captureScene(page, 'connect-pairing-removed');
 });
 
 test('connected', async ({ phone, page }) => {
@@ -50,6 +57,13 @@ test('connected', async ({ phone, page }) => {
 
   await page.evaluate(() => window.preview!.platform.audio.session.beginInterruption());
   await captureScene(page, 'connect-audio-interrupted');
+
+  await page.evaluate(() => {
+    const { audioEngine, savedDevices } = window.preview!.runtime;
+    audioEngine.store.setState({ status: 'failed' });
+    savedDevices.store.setState({ hasSaveFailed: true });
+  });
+  await captureScene(page, 'connect-audio-and-save-failed');
 });
 
 test('connection lost', async ({ phone, page }) => {

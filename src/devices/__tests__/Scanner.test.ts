@@ -75,6 +75,16 @@ test('resumes after a failed connection attempt', async () => {
   expect(bluetooth.isScanning).toBe(true);
 });
 
+test('does not list a lost instrument as nearby', async () => {
+  const { connection, scanner, bluetooth } = await createScanningFixture();
+  connection.connect(KEYBOARD);
+  await jest.advanceTimersByTimeAsync(RESPONSE_TIME_MS);
+
+  bluetooth.setInstrumentsInRange(false);
+
+  expect(scanner.store.getState().devices).toEqual([]);
+});
+
 test('retries a refused scan', async () => {
   const { scanner, bluetooth } = await createScanningFixture();
   bluetooth.setScanFailing(true);

@@ -7,7 +7,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 export function AudioBanner(): ReactElement | null {
   const { audioEngine } = useRuntime();
   const { status, outputRoute } = useStore(audioEngine.store);
-  const startAudio = (): void => void audioEngine.start();
+  const startAudio = (): Promise<void> => audioEngine.start();
 
   if (status === 'failed') {
     return (

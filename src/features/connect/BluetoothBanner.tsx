@@ -16,7 +16,7 @@ export function BluetoothBanner(): ReactElement | null {
   const permissionName = isLocationRequired ? 'Location' : 'Bluetooth';
 
   function createSettingsAction(page: SettingsPage): Action {
-    return { label: 'Open settings', onPress: () => void platform.permissions.openSettings(page) };
+    return { label: 'Open settings', onPress: () => platform.permissions.openSettings(page) };
   }
 
   switch (availability) {
@@ -29,7 +29,7 @@ export function BluetoothBanner(): ReactElement | null {
               ? LOCATION_EXPLANATION
               : 'Versine uses it only to find your instrument and hear what you play.'
           }
-          action={{ label: 'Continue', onPress: () => void bluetoothStatus.requestPermission() }}
+          action={{ label: 'Continue', onPress: () => bluetoothStatus.requestPermission() }}
         />
       );
     case 'permissionDenied':

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { AppText, FormRow, SignalStrength, Spinner, TextAction, Touchable } from '../../components';
 import type { Device } from '../../devices/device';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { layout, spacing } from '../../theme';
+import { layout, spacing, typography } from '../../theme';
 import { ForgetAction } from './ForgetAction';
 import { useSavedDevice } from './useSavedDevice';
 
@@ -70,9 +70,13 @@ export function DeviceRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   // The name is centred on the row's label.
-  target: { flex: 1, paddingTop: layout.touchTarget / 2 - 13, paddingBottom: spacing.md },
+  target: {
+    flex: 1,
+    paddingTop: (layout.touchTarget - typography.subheading.lineHeight) / 2,
+    paddingBottom: spacing.md,
+  },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
 });

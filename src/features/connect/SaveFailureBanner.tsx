@@ -10,7 +10,7 @@ export function SaveFailureBanner(): ReactElement | null {
     <Banner
       title="Changes not saved"
       message="They last until you close the app. Free some storage, then save again."
-      action={{ label: 'Save again', onPress: () => void savedDevices.saveChanges() }}
+      action={{ label: 'Save again', onPress: () => savedDevices.saveChanges() }}
     />
   ) : null;
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, FormRow, Spinner, TextAction } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { spacing } from '../../theme';
+import { layout, spacing, typography } from '../../theme';
 
 /** The last row of the nearby list, and its only row when `isListEmpty`. */
 export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): ReactElement | null {
@@ -45,6 +45,6 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: 11 },
+  title: { paddingTop: (layout.touchTarget - typography.subheading.lineHeight) / 2 },
   message: { marginTop: spacing.xs },
 });

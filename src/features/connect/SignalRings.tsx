@@ -8,7 +8,7 @@ import { useColors } from '../../theme';
 const VIEW_SIZE = 80;
 const RING_RADII = [5, 12, 19, 26, 32.5, 39];
 const CENTER_DOT_RADIUS = 3.5;
-const RING_DOT_RADIUS = 0.55;
+const RING_DOT_RADIUS = 0.7;
 const RING_DOT_SPACING = 4;
 
 function drawSolidRings(canvas: SkCanvas, paint: SkPaint): void {

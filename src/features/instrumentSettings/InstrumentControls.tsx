@@ -80,7 +80,7 @@ export function InstrumentControls({
         />
         <Hint>More steadies the pitch; less follows every movement.</Hint>
       </FormRow>
-      <FormRow label="Touch">
+      <FormRow label="Sensitivity">
         <SegmentedControl
           label="Sensitivity curve"
           options={CURVE_OPTIONS}

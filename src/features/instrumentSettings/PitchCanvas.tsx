@@ -45,10 +45,7 @@ interface PitchCanvasProps {
 }
 
 /** Draws the note, its deviation and a needle on a scale from -50 to 50 cents. */
-export const PitchCanvas = memo(function PitchCanvas({
-  display,
-  width,
-}: PitchCanvasProps): ReactElement {
+function PitchDrawing({ display, width }: PitchCanvasProps): ReactElement {
   const { border, textPrimary, textSecondary } = useColors();
   const letterFont = useFont(displayFontSource, LETTER_FONT_SIZE);
   const detailFont = useFont(displayFontSource, DETAIL_FONT_SIZE);
@@ -88,4 +85,7 @@ export const PitchCanvas = memo(function PitchCanvas({
       </Group>
     </Canvas>
   );
-});
+}
+
+/** Memoised, because its parent renders whenever the accessible label changes. */
+export const PitchCanvas = memo(PitchDrawing);
