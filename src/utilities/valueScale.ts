@@ -7,6 +7,8 @@ export interface ValueRange {
   readonly scale?: 'linear' | 'logarithmic';
   /** Rounds values to multiples of `step`. Without it, values keep three significant digits. */
   readonly step?: number;
+  /** Keeps to values such as 360, 500 and 1,200, which a finger can hit on a range of several decades. */
+  readonly hasRoundSteps?: boolean;
 }
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
@@ -36,9 +38,19 @@ function interpolateValue(position: number, { minimum, maximum, scale }: ValueRa
   return minimum > 0 ? minimum * (maximum / minimum) ** position : maximum * position ** 3;
 }
 
+/** Returns a step of 1, 2 or 5 times a power of ten, between 5 and 13 percent of `value`. */
+function getRoundStep(value: number): number {
+  const decade = 10 ** Math.floor(Math.log10(value));
+  if (value < 2 * decade) {
+    return 0.1 * decade;
+  }
+  return (value < 4 * decade ? 0.2 : 0.5) * decade;
+}
+
 function roundValue(value: number, range: ValueRange): number {
-  const roundedValue = range.step
-    ? (Math.round(value / range.step) * range.step).toFixed(6)
+  const step = range.hasRoundSteps ? getRoundStep(value) : range.step;
+  const roundedValue = step
+    ? (Math.round(value / step) * step).toFixed(6)
     : value.toPrecision(SIGNIFICANT_DIGIT_COUNT);
   return clampToRange(Number(roundedValue), range);
 }

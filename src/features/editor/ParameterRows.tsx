@@ -57,6 +57,7 @@ export function ParameterRows<Values extends Partial<Record<ParameterName, numbe
           <FormRow key={name} label={label}>
             <ParameterSlider
               {...getParameterSliderProps(definition)}
+              hasRoundSteps={definition.unit === 'hertz'}
               label={groupName ? `${groupName} ${label.toLowerCase()}` : label}
               value={values[name] ?? definition.defaultValue}
               onChange={value => onChange({ ...values, [name]: value })}
