@@ -21,7 +21,7 @@ test('tuner readings', async ({ phone, page }) => {
   await expect(phone.getText('In tune')).toBeVisible();
   await captureScene(page, 'tuner-in-tune');
 
-  await page.getByRole('radio', { name: 'B♭' }).click();
+  await page.getByRole('radio', { name: 'B flat' }).click();
   await setTone(page, 202.4);
   await expect(phone.getText('202.4 Hz')).toBeVisible();
   await captureScene(page, 'tuner-flat-transposed');

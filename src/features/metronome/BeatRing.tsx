@@ -9,22 +9,30 @@ const TICK_LENGTH = 8;
 const BEAT_RADIUS = 7;
 const ACCENT_RADIUS = 11;
 const RING_INSET = ACCENT_RADIUS + 2;
-/** With one beat in a bar the marker must go out again, or it would never appear to change. */
-const LIT_BEAT_FRACTION = 0.6;
+/** With one beat in a bar the marker must clear again, or it would never appear to change. */
+const SINGLE_BEAT_FILL_FRACTION = 0.5;
 
 interface BeatMarkerProps {
   index: number;
   center: Point;
   radius: number;
+  /** The fraction of its beat for which the marker is filled. */
+  fillFraction: number;
   position: SharedValue<number>;
 }
 
-function BeatMarker({ index, center, radius, position }: BeatMarkerProps): ReactElement {
+function BeatMarker({
+  index,
+  center,
+  radius,
+  fillFraction,
+  position,
+}: BeatMarkerProps): ReactElement {
   const { background, textPrimary } = useColors();
   const fillColor = useDerivedValue(() => {
     const elapsedBeats = position.value - index;
-    return elapsedBeats >= 0 && elapsedBeats < LIT_BEAT_FRACTION ? textPrimary : background;
-  }, [position, index, textPrimary, background]);
+    return elapsedBeats >= 0 && elapsedBeats < fillFraction ? textPrimary : background;
+  }, [position, index, fillFraction, textPrimary, background]);
   return (
     <Group>
       <Circle c={center} r={radius} color={fillColor} />
@@ -70,7 +78,7 @@ export function BeatRing({
 
   return (
     <Canvas style={{ width: size, height: size }}>
-      <Path path={tickPath} color={colors.divider} style="stroke" strokeWidth={1} />
+      <Path path={tickPath} color={colors.border} opacity={0.6} style="stroke" strokeWidth={1} />
       {!isMotionReduced && (
         <Path
           path={tickPath}
@@ -86,6 +94,7 @@ export function BeatRing({
           index={index}
           center={getRadialPoint(center, radius, (2 * Math.PI * index) / beatsPerBar)}
           radius={index === 0 && isAccentEnabled ? ACCENT_RADIUS : BEAT_RADIUS}
+          fillFraction={beatsPerBar === 1 ? SINGLE_BEAT_FILL_FRACTION : 1}
           position={position}
         />
       ))}

@@ -16,7 +16,7 @@ import { clamp } from '../../utilities/clamp';
 import { TempoDial } from './TempoDial';
 
 /** The height of the safe areas, tabs, settings and footer. The dial takes what remains. */
-const FIXED_CONTENT_HEIGHT = 530;
+const FIXED_CONTENT_HEIGHT = 544;
 const DIAL_SIZE_RANGE = [208, 320] as const;
 const ACCENT_OPTIONS = [
   { value: true, label: 'Beat 1' },
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });

@@ -12,7 +12,7 @@ import { TunerUnavailable } from './TunerUnavailable';
 
 const MAXIMUM_WIDTH = 400;
 /** The height of the safe areas, tabs, text and settings. The drawings share what remains. */
-const FIXED_CONTENT_HEIGHT = 420;
+const FIXED_CONTENT_HEIGHT = 440;
 const DRAWING_HEIGHT_RANGE = [250, 480] as const;
 
 /** The microphone runs while this is mounted and `isFocused` is true. */
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-evenly',
     gap: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 });
