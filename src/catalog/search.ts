@@ -6,6 +6,11 @@ export interface SearchText {
   readonly keywords: string;
 }
 
+interface SearchTerm {
+  readonly text: string;
+  readonly wordPrefix: string;
+}
+
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
   ß: 'ss',
@@ -46,11 +51,28 @@ export function createSearchText(name: string, keywords: readonly string[]): Sea
 }
 
 /** Terms match as prefixes, so dropping a final "s" lets "pianos" find "piano". */
-function parseTerms(query: string): string[] {
+function parseTerms(query: string): SearchTerm[] {
   return normalizeSearchText(query)
     .split(' ')
     .filter(Boolean)
-    .map(term => (term.length >= MIN_PLURAL_LENGTH ? term.replace(/([^s])s$/, '$1') : term));
+    .map(term => (term.length >= MIN_PLURAL_LENGTH ? term.replace(/([^s])s$/, '$1') : term))
+    .map(text => ({ text, wordPrefix: ` ${text}` }));
+}
+
+function matchTerms(searchText: SearchText, terms: readonly SearchTerm[]): 'name' | 'other' | null {
+  let isNameMatch = true;
+  // An index loop: without a JIT, an iterator or a callback costs more than the comparisons.
+  for (let index = 0; index < terms.length; index++) {
+    const { text, wordPrefix } = terms[index];
+    if (searchText.nameWithoutSpaces.includes(text)) {
+      isNameMatch &&= searchText.name.includes(wordPrefix);
+    } else if (searchText.keywords.includes(wordPrefix)) {
+      isNameMatch = false;
+    } else {
+      return null;
+    }
+  }
+  return isNameMatch ? 'name' : 'other';
 }
 
 /**
@@ -62,20 +84,16 @@ export function searchItems<Item>(
   query: string,
   getSearchText: (item: Item) => SearchText,
 ): readonly Item[] {
-  const terms = parseTerms(query).map(term => ({ term, wordPrefix: ` ${term}` }));
+  const terms = parseTerms(query);
   if (terms.length === 0) {
     return items;
   }
   const nameMatches: Item[] = [];
   const otherMatches: Item[] = [];
   for (const item of items) {
-    const { name, nameWithoutSpaces, keywords } = getSearchText(item);
-    const isMatch = terms.every(
-      ({ term, wordPrefix }) => nameWithoutSpaces.includes(term) || keywords.includes(wordPrefix),
-    );
-    if (isMatch) {
-      const isNameMatch = terms.every(({ wordPrefix }) => name.includes(wordPrefix));
-      (isNameMatch ? nameMatches : otherMatches).push(item);
+    const match = matchTerms(getSearchText(item), terms);
+    if (match !== null) {
+      (match === 'name' ? nameMatches : otherMatches).push(item);
     }
   }
   return nameMatches.concat(otherMatches);

@@ -50,7 +50,7 @@ export class PackDownloads {
         }
       }),
     ];
-    storedQueue.store.getState().packIds.forEach(packId => void this.downloadPack(packId));
+    storedQueue.store.getState().packIds.forEach(packId => this.downloadPack(packId));
   }
 
   dispose(): void {

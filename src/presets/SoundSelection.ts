@@ -151,7 +151,7 @@ export class SoundSelection {
 
   private startPreviewTimeout(): number {
     const { timer } = this.dependencies;
-    this.cancelPreviewTimeout = timer.setTimeout(() => void this.endPreview(), LOCKED_PREVIEW_MS);
+    this.cancelPreviewTimeout = timer.setTimeout(() => this.endPreview(), LOCKED_PREVIEW_MS);
     return timer.getTimeMs() + LOCKED_PREVIEW_MS;
   }
 

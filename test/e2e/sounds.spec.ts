@@ -102,7 +102,9 @@ test('a downloaded pack plays after a restart with the network off', async ({ ph
 
 test('a corrupt download is discarded, and a retry installs the pack', async ({ phone, page }) => {
   await phone.launch({
-    configurePlatform: ({ fileSystem }) => void (fileSystem.isCorruptingDownloads = true),
+    configurePlatform: ({ fileSystem }) => {
+      fileSystem.isCorruptingDownloads = true;
+    },
   });
   await openPianoPack(phone);
   await phone.tapButton('Download Stage Essentials');

@@ -152,7 +152,11 @@ test('editor', async ({ phone, page }) => {
 });
 
 test('pack page', async ({ phone, page }) => {
-  await phone.launch({ configurePlatform: ({ fileSystem }) => void (fileSystem.freeBytes = 0) });
+  await phone.launch({
+    configurePlatform: ({ fileSystem }) => {
+      fileSystem.freeBytes = 0;
+    },
+  });
   await openPianoPack(phone);
   await captureScene(page, 'sounds-pack');
 

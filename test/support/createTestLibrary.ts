@@ -28,7 +28,7 @@ class ManualTimer implements Timer {
   setTimeout(callback: () => void, delayMs: number) {
     const timeout = { dueMs: this.timeMs + delayMs, callback };
     this.timeouts.add(timeout);
-    return () => void this.timeouts.delete(timeout);
+    return () => this.timeouts.delete(timeout);
   }
 
   async advance(durationMs: number) {

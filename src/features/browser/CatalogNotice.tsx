@@ -26,7 +26,7 @@ export function CatalogNotice(): ReactElement | null {
       <TextAction
         label="Retry"
         aria-label="Retry loading sounds"
-        onPress={() => void catalog.refresh()}
+        onPress={() => catalog.refresh()}
         style={styles.action}
       />
     </View>

@@ -70,7 +70,7 @@ export function SelectionBar({
         <IconButton
           icon={isFavorite ? 'favoriteFilled' : 'favorite'}
           label={isFavorite ? 'Remove from favourites' : 'Add to favourites'}
-          onPress={() => void favorites.toggleFavorite(item.id)}
+          onPress={() => favorites.toggleFavorite(item.id)}
           style={styles.favorite}
         />
         <View style={styles.text}>

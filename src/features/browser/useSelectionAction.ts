@@ -42,7 +42,7 @@ export function useSelectionAction(
 
   function getAction(): Action | null {
     if (status === 'offline' || status === 'failed') {
-      return { label: 'Try again', onPress: () => void soundSelection.selectSound(item) };
+      return { label: 'Try again', onPress: () => soundSelection.selectSound(item) };
     }
     if (availability !== 'available') {
       const label = availability === 'notOwned' ? 'Unlock' : 'Get pack';
@@ -59,7 +59,7 @@ export function useSelectionAction(
     if (slotTarget) {
       return {
         label: `Use in slot ${slotTarget.slotIndex + 1}`,
-        onPress: () => void fillSlot(slotTarget),
+        onPress: () => fillSlot(slotTarget),
         isDisabled: fillStatus === 'saving',
       };
     }

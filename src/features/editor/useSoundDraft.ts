@@ -43,7 +43,12 @@ export function useSoundDraft({
     }
   }, [availability, baseSound, isFocused, soundSelection]);
 
-  useEffect(() => () => void soundSelection.discardDraft(), [soundSelection]);
+  useEffect(
+    () => () => {
+      void soundSelection.discardDraft();
+    },
+    [soundSelection],
+  );
 
   const changeSettings = useCallback<SettingsChangeHandler>(
     changes => {

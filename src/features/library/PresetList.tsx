@@ -112,7 +112,7 @@ export function PresetList({ onBrowse, slotTarget }: PresetListProps): ReactElem
     );
   }
   if (status === 'failed') {
-    const action = { label: 'Try again', onPress: () => void presetCollection.load() };
+    const action = { label: 'Try again', onPress: () => presetCollection.load() };
     return (
       <EmptyState drawing={drawing} title="Your library could not be opened" action={action} />
     );

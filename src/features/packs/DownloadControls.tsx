@@ -74,7 +74,7 @@ export function DownloadControls({ pack }: PackProps): ReactElement {
   const status = useDownloadStatus(pack);
   const isSignedIn = useStore(session.store, state => state.token !== null);
   const size = formatByteCount(pack.sizeBytes);
-  const downloadPack = (): void => void packDownloads.downloadPack(pack.id);
+  const downloadPack = (): Promise<void> => packDownloads.downloadPack(pack.id);
   const cancelAction = (
     <PackAction pack={pack} label="Cancel" onPress={() => packDownloads.cancelDownload(pack.id)} />
   );

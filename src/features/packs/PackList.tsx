@@ -45,7 +45,7 @@ export function PackList(): ReactElement {
     <EmptyState
       {...EMPTY_TEXTS[refreshStatus]}
       drawing={<CurveImage curve={LOGO_CURVE} size={EMPTY_DRAWING_SIZE} isMuted />}
-      action={{ label: 'Retry', onPress: () => void catalog.refresh() }}
+      action={{ label: 'Retry', onPress: () => catalog.refresh() }}
     />
   );
 }
