@@ -32,6 +32,7 @@ import { NoteTracker, type ChannelPredicate, type HeldNote } from './NoteTracker
 import type { SlotBank } from './SlotBank';
 
 export const GENERIC_PROFILE: InputProfile = {
+  deviceId: null,
   bendRange: DEFAULT_BEND_RANGE,
   smoothing: 0,
   curve: 'linear',
@@ -106,6 +107,7 @@ export class DeviceInput {
       this.reset();
     }
     if (isNewDevice) {
+      this.lastNote = null;
       this.bank.channels.forEach(({ values }) => {
         values.volume = 1;
       });

@@ -6,7 +6,7 @@ export type SensitivityCurve = 'soft' | 'linear' | 'hard';
 /** How to interpret the connected device. */
 export interface InputProfile {
   /** Another id discards the bend ranges, MPE zones and volumes that the previous device sent. */
-  readonly deviceId?: string;
+  readonly deviceId: string | null;
   /** Semitones, until the device sends RPN 0. */
   readonly bendRange: number;
   /** 0 to 100 percent; 100 is a time constant of 100 ms. */

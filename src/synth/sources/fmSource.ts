@@ -6,6 +6,9 @@ import { getOctavesFromMiddleC, getVelocityGain } from '../tracking';
 import { getMaxPartialHz } from './bandLimit';
 import type { SoundSource } from './SoundSource';
 
+/** Carson's rule leaves 2 % of the power outside its bandwidth, which is audible as aliasing. */
+const CARSON_MARGIN = 0.75;
+
 /** Two-operator FM: a sine carrier at the played pitch, and a modulator at `ratio` times it. */
 export function createFmSource(
   { context, buffers }: SynthEnvironment,
@@ -28,7 +31,8 @@ export function createFmSource(
         getVelocityGain(note.velocity, params.velocityToIndex) *
         2 ** (-params.keyToIndex * getOctavesFromMiddleC(pitch));
       // Carson's rule: the sidebands reach (index + 1) times the modulator above the carrier.
-      const index = Math.min(trackedIndex, (maxPartialHz - carrierHz) / modulatorHz - 1);
+      const carsonIndex = (maxPartialHz - carrierHz) / modulatorHz - 1;
+      const index = Math.min(trackedIndex, carsonIndex * CARSON_MARGIN);
       if (index <= 0) {
         return null;
       }
