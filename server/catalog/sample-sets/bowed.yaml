@@ -12,7 +12,7 @@ sampleSets:
       attackSeconds: 0.07
       onsetCents: -6
       vibratoHz: 5.8
-      vibratoCents: 11
+      vibratoCents: 9
       jitterCents: 1.6
       shimmer: 0.035
       airDb: -31
@@ -99,7 +99,7 @@ sampleSets:
       <<: *bowed
       onsetCents: -35
       vibratoHz: 6.2
-      vibratoCents: 16
+      vibratoCents: 13
       tremoloDepth: 0.08
       body:
         highpassHz: 480
@@ -117,7 +117,7 @@ sampleSets:
       attackSeconds: 0.13
       bloomSeconds: 0.1
       onsetCents: 0
-      vibratoCents: 12
+      vibratoCents: 10
       jitterCents: 4
       airDb: -30
       body: &section-body
@@ -155,8 +155,9 @@ sampleSets:
       harmonicsDb: [-4, -4]
       attackSeconds: 0.05
       # Each player's bow changes direction at about this rate.
-      vibratoHz: 12
-      vibratoCents: 3
-      tremoloDepth: 0.75
+      vibratoHz: 10
+      vibratoCents: 0
+      jitterCents: 2.5
+      tremoloDepth: 0.55
       shimmer: 0.1
       airDb: -23

@@ -12,7 +12,7 @@ sampleSets:
       attackSeconds: 0.16
       onsetCents: -12
       vibratoHz: 5.3
-      vibratoCents: 16
+      vibratoCents: 14
       jitterCents: 6
       shimmer: 0.06
       airDb: -31
@@ -80,7 +80,7 @@ sampleSets:
       attackSeconds: 0.09
       onsetCents: -30
       vibratoHz: 5.7
-      vibratoCents: 28
+      vibratoCents: 19
       tremoloDepth: 0.08
       jitterCents: 3
       shimmer: 0.03

@@ -1,6 +1,7 @@
 """Plays zones as the phone's engine does, and measures the result."""
 
 import numpy as np
+import scipy.fft
 import scipy.signal
 
 from versine.instruments.note import SAMPLE_RATE
@@ -31,7 +32,7 @@ def measure_loop_error(zone, sample_rate):
 
 
 def compute_power_spectrum(audio, sample_rate=SAMPLE_RATE):
-    size = 1 << 18
+    size = scipy.fft.next_fast_len(max(len(audio), 2 * sample_rate))
     power = np.abs(np.fft.rfft(audio * np.hanning(len(audio)), size)) ** 2
     return np.fft.rfftfreq(size, 1 / sample_rate), power
 

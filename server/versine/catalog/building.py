@@ -4,6 +4,8 @@ import hashlib
 import os
 from concurrent.futures import ThreadPoolExecutor
 
+from threadpoolctl import threadpool_limits
+
 from versine.catalog.definitions import CatalogError, CatalogSource
 from versine.catalog.engine_params import get_sample_set_id
 from versine.catalog.schemas import PREVIEW_PATH, Catalog, Pack, Sound
@@ -105,8 +107,9 @@ def render_sample_sets(
         except RecordingError as error:
             raise CatalogError([f"sample set {sample_set_id}: recordings: {error}"]) from None
 
-    # NumPy and libsndfile release the interpreter lock, so threads render in parallel.
-    with ThreadPoolExecutor(os.cpu_count()) as executor:
+    # NumPy and libsndfile release the interpreter lock, so threads render in parallel. BLAS's own
+    # threads would only compete with them.
+    with threadpool_limits(1), ThreadPoolExecutor(os.cpu_count()) as executor:
         return dict(zip(sample_set_ids, executor.map(load, sample_set_ids), strict=True))
 
 

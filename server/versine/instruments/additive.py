@@ -29,7 +29,7 @@ def get_decay_times(note: Note) -> Signal:
     if note.loop_blocks is None:
         return times
     loop_start_seconds = note.transient_blocks / BLOCK_RATE
-    progress = np.minimum(times / loop_start_seconds, 1)
+    progress: Signal = np.minimum(times / loop_start_seconds, 1)
     return loop_start_seconds * (progress - progress**5 / 5)
 
 

@@ -8,6 +8,8 @@ from versine.instruments.note import SAMPLE_RATE, Signal
 from versine.instruments.parameters import Decibels, Definition, Fraction
 
 IMPULSE_RESPONSE_FRAMES = 4096
+# A longer design grid keeps the cepstrum from aliasing.
+FILTER_DESIGN_FRAMES = 8 * IMPULSE_RESPONSE_FRAMES
 RIPPLE_MODE_COUNT = 90
 
 
@@ -41,15 +43,16 @@ class Body(Definition):
 
     def filter_signal(self, signal: Signal) -> Signal:
         """Apply the response as a causal filter that rings for `IMPULSE_RESPONSE_FRAMES`."""
-        gains = self.get_gains(get_bin_frequencies(IMPULSE_RESPONSE_FRAMES))
-        impulse_response = create_minimum_phase_response(gains)
+        gains = self.get_gains(get_bin_frequencies(FILTER_DESIGN_FRAMES))
+        impulse_response = create_minimum_phase_response(gains)[:IMPULSE_RESPONSE_FRAMES]
+        impulse_response = fade_out(impulse_response, IMPULSE_RESPONSE_FRAMES // 2)
         size = scipy.fft.next_fast_len(len(signal) + len(impulse_response), real=True)
         spectrum = scipy.fft.rfft(signal, size) * scipy.fft.rfft(impulse_response, size)
         return np.asarray(scipy.fft.irfft(spectrum, size)[: len(signal)], np.float64)
 
 
 def get_bin_frequencies(frame_count: int) -> Signal:
-    return np.arange(frame_count // 2 + 1) * (SAMPLE_RATE / frame_count)
+    return np.arange(frame_count // 2 + 1, dtype=np.float64) * (SAMPLE_RATE / frame_count)
 
 
 def get_lowpass_gains(frequencies_hz: Signal, cutoff_hz: float, order: float = 2) -> Signal:

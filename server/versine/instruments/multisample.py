@@ -5,10 +5,11 @@ from itertools import pairwise
 from typing import Annotated, Self
 
 import numpy as np
+import scipy  # Loads scipy.signal on first use, so that a run that renders nothing starts quickly.
 from pydantic import Field, model_validator
 
 from versine.instruments.electric_piano import ElectricPianoModel
-from versine.instruments.filters import Body, fade_out
+from versine.instruments.filters import fade_out
 from versine.instruments.modal import ModalModel
 from versine.instruments.note import (
     BLOCK_RATE,
@@ -33,8 +34,11 @@ TARGET_RMS = 0.18
 LOUDNESS_WINDOW_FRAMES = SAMPLE_RATE // 4
 MIN_TRANSIENT_SECONDS = 0.2
 MIN_LOOP_SECONDS = 0.1
-# An approximation of the K-weighting of ITU-R BS.1770.
-LOUDNESS_WEIGHTING = Body(highpassHz=55, lowpassHz=24_000, resonances=((7000, 11_000, 4),))
+# The shelf and the high-pass of ITU-R BS.1770, as second-order sections at 48 kHz.
+K_WEIGHTING = (
+    (1.53512486, -2.69169619, 1.19839281, 1.0, -1.69065929, 0.73248077),
+    (1.0, -2.0, 1.0, 1.0, -1.99004745, 0.99007225),
+)
 
 
 @dataclass(frozen=True)
@@ -115,9 +119,9 @@ class Multisample(Definition):
 
 
 def measure_loudness(audio: Signal) -> float:
-    """Return the weighted RMS of the loudest quarter of a second."""
+    """Return the K-weighted RMS of the loudest quarter of a second."""
     window_frames = min(LOUDNESS_WINDOW_FRAMES, len(audio) - 1)
-    energy = np.cumsum(LOUDNESS_WEIGHTING.filter_signal(audio) ** 2)
+    energy = np.cumsum(scipy.signal.sosfilt(np.array(K_WEIGHTING), audio) ** 2)
     return float(np.sqrt(np.max(energy[window_frames:] - energy[:-window_frames]) / window_frames))
 
 

@@ -68,7 +68,7 @@ def create_fluctuation(note: Note, bandwidth_hz: float, random: np.random.Genera
     """Return a slow random signal with zero mean and an RMS of 1 that repeats with the loop."""
     # Two points a block keep the period even, which `create_noise` requires.
     point_count = 2 * note.period_blocks
-    frequencies_hz = np.arange(note.period_blocks + 1) * (BLOCK_RATE / note.period_blocks)
+    frequencies_hz = np.linspace(0, BLOCK_RATE, note.period_blocks + 1)
     gains = get_lowpass_gains(frequencies_hz, bandwidth_hz, order=1.5)
     gains[0] = 0
     points = create_noise(gains, random)

@@ -76,17 +76,19 @@ class StringModel(Definition):
         phases = np.exp(2j * np.pi * random.random(partial_count))
         amplitudes = self._get_amplitudes(note, numbers, frequencies_hz) * phases
 
-        # Strings that move in phase drive the bridge and decay promptly. The two modes in which
-        # they oppose each other decay slowly, and beat.
+        # Strings that move in phase drive the bridge and decay promptly. The modes in which they
+        # oppose each other decay slowly and beat, symmetrically so that the note stays in tune.
         detuning = self.unison_cents / 1200 * random.uniform(0.5, 1.5, partial_count)
         bridge_rates = np.sqrt(numbers) * random.uniform(0.75, 1.3, partial_count)
         bridge_rates /= interpolate_key_curve(self.decay_seconds, note.note_number)
         internal_rates = (frequencies_hz / HIGH_DECAY_REFERENCE_HZ) ** 1.6
         internal_rates /= interpolate_key_curve(self.high_decay_seconds, note.note_number)
+        # The multiple of the detuning, the share of the amplitude and the relative decay time.
         modes = [
             (0.0, 1 - self.aftersound, self.prompt_decay_ratio),
-            (-0.5, 0.7 * self.aftersound, 1.0),
-            (1.0, 0.3 * self.aftersound, 0.8),
+            (0.0, 0.68 * self.aftersound, 1.0),
+            (-1.0, 0.16 * self.aftersound, 1.0),
+            (1.0, 0.16 * self.aftersound, 1.0),
         ]
         return render_modes(
             note,

@@ -121,11 +121,9 @@ class SustainedModel(Definition):
         rate_hz = float(note.quantize_to_loop(np.array(rate_hz)))
         vibrato_cycles = rate_hz * times + random.random()
         vibrato_cycles += 0.04 * create_fluctuation(note, 1.5, random)
-        vibrato = np.sin(2 * np.pi * vibrato_cycles)
-        if self.player_count == 1:
-            vibrato *= create_ramp(note, VIBRATO_ONSET_SECONDS)
+        vibrato_onset = create_ramp(note, VIBRATO_ONSET_SECONDS if self.player_count == 1 else 0)
 
-        cents = self.vibrato_cents * vibrato
+        cents = self.vibrato_cents * vibrato_onset * np.sin(2 * np.pi * vibrato_cycles)
         cents += self.jitter_cents * create_fluctuation(note, 4, random)
         # Every loop must hold the same whole number of cycles.
         cents -= np.mean(cents[-note.period_blocks * BLOCK_FRAMES :])
@@ -135,7 +133,8 @@ class SustainedModel(Definition):
         cycles += random.uniform(-0.2, 0.2) - np.mean(cycles - note.frequency_hz * times)
 
         pressure = self.shimmer * create_fluctuation(note, 6, random)
-        pressure += self.tremolo_depth * vibrato
+        # In phase with the vibrato, the tremolo would favour its sharp half.
+        pressure += self.tremolo_depth * vibrato_onset * np.cos(2 * np.pi * vibrato_cycles)
         bloom = create_ramp(note, attack_seconds + self.bloom_seconds) * (1 + 0.7 * pressure)
         dull_tone, upper_harmonics = read_wavetables(wavetables, cycles)
         return attack * (1 + pressure) * (dull_tone + bloom * upper_harmonics)

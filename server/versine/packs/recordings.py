@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Self
 
 import numpy as np
-import scipy  # Loads scipy.signal on first use, which saves a second when nothing is imported.
+import scipy  # Loads scipy.signal on first use, so that a run that imports nothing starts quickly.
 import soundfile
 from pydantic import NonNegativeFloat, PositiveFloat, model_validator
 
