@@ -165,7 +165,7 @@ export function ParameterSlider({
         tone={isDisabled ? 'disabled' : 'primary'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={styles.value}
+        style={[styles.value, isStage && styles.stageValue]}
       >
         {valueText}
       </AppText>
@@ -187,4 +187,5 @@ const styles = StyleSheet.create({
   },
   systemSlider: { height: layout.touchTarget },
   value: { minWidth: 66, textAlign: 'right', pointerEvents: 'none' },
+  stageValue: { minWidth: 80 },
 });

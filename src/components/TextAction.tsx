@@ -73,7 +73,11 @@ export function ActionGroup({ children }: { children: ReactNode }): ReactElement
 const styles = StyleSheet.create({
   target: { alignItems: 'flex-start' },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  underlined: { borderBottomWidth: layout.ruleWidth, paddingBottom: spacing.xs },
+  underlined: {
+    borderBottomWidth: layout.ruleWidth,
+    paddingVertical: spacing.xs,
+    marginTop: layout.ruleWidth,
+  },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -102,8 +102,9 @@ test('live mode', async ({ phone, page }) => {
   await phone.tapButton('Learn Next slot');
   await page.evaluate(() => window.preview!.platform.bluetooth.violin.sendControlChange(80, 127));
   await expect(phone.getText('CC 80')).toBeVisible();
-  await phone.tapButton('Learn Previous slot');
   await captureScene(page, 'live-mode-learn', LANDSCAPE);
+  await phone.tapButton('Learn Previous slot');
+  await captureScene(page, 'live-mode-learning');
   await page.getByRole('switch', { name: 'MIDI learn' }).click();
 
   await phone.tapButton('Exit');

@@ -54,6 +54,6 @@ export function QuickControls(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: 76 },
+  label: { width: 72 },
   slider: { flex: 1 },
 });

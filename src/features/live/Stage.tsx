@@ -65,21 +65,19 @@ export function Stage({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
 
   if (width > height) {
     return (
-      <View style={styles.columns}>
-        <View style={styles.mainColumn}>
-          {mainArea}
-          {keyboard}
-        </View>
-        <View style={styles.sideColumn}>
-          {header}
-          <View style={[styles.fill, styles.margins]}>
-            <View style={styles.centered}>
-              <QuickControls />
+      <>
+        <View style={styles.columns}>
+          <View style={styles.mainColumn}>{mainArea}</View>
+          <View style={styles.sideColumn}>
+            {header}
+            <View style={[styles.fill, styles.margins]}>
+              <View style={styles.centered}>{!isKeyboardVisible && <QuickControls />}</View>
+              {actions}
             </View>
-            {actions}
           </View>
         </View>
-      </View>
+        {keyboard}
+      </>
     );
   }
 
@@ -103,6 +101,6 @@ const styles = StyleSheet.create({
   mainArea: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   loading: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
-  mainColumn: { flex: 1, gap: spacing.sm, paddingLeft: spacing.sm },
+  mainColumn: { flex: 1, paddingLeft: spacing.sm },
   sideColumn: { width: SIDE_COLUMN_WIDTH },
 });

@@ -3,7 +3,7 @@ import { clamp } from '../../utilities/clamp';
 export const TILE_GAP = 8;
 const MAX_TRACK_COUNT = 4;
 /** A name needs width more than height. */
-const PREFERRED_ASPECT_RATIO = 1.15;
+const PREFERRED_ASPECT_RATIO = 1.25;
 
 export interface TileSize {
   readonly width: number;
@@ -48,17 +48,19 @@ export interface TileMetrics {
 export const TILE_LINE_HEIGHT_RATIO = 1.15;
 const MIN_FONT_SIZE = 13;
 const MIN_DRAWING_SIZE = 22;
+const MAX_DRAWING_SIZE = 160;
 
 export function computeTileMetrics({ width, height }: TileSize): TileMetrics {
   const scale = Math.min(width, height * PREFERRED_ASPECT_RATIO);
   const padding = Math.round(clamp(scale * 0.07, 3, 20));
-  const nameFontSize = Math.round(clamp(scale * 0.135, MIN_FONT_SIZE, 34));
-  const numberFontSize = Math.round(clamp(scale * 0.2, MIN_FONT_SIZE, 48));
+  const nameFontSize = Math.round(clamp(Math.min(width * 0.18, height * 0.165), MIN_FONT_SIZE, 34));
+  const numberFontSize = Math.round(clamp(scale * 0.21, MIN_FONT_SIZE, 44));
   const contentHeight = height - 2 * padding - 2;
   const nameLineHeight = nameFontSize * TILE_LINE_HEIGHT_RATIO;
   const nameLineCount = contentHeight >= numberFontSize + 2 * nameLineHeight ? 2 : 1;
   const drawingSize = Math.floor(
     Math.min(
+      MAX_DRAWING_SIZE,
       contentHeight - nameLineCount * nameLineHeight,
       width - 2 * padding - numberFontSize * 1.2,
     ),

@@ -49,7 +49,7 @@ export const SetupRow = memo(function SetupRowView({
               {presetNames.join(', ')}
             </AppText>
           )}
-          <AppText variant="label" tone="secondary" numberOfLines={1}>
+          <AppText variant="label" tone="secondary">
             {summary}
           </AppText>
         </View>

@@ -43,7 +43,7 @@ export function SlotRow({
   const unavailableReason = sound && getUnavailableReason(sound);
   const name = preset?.name ?? 'Choose a sound';
   const summary = preset ? formatSlotSummary(slot) : 'Skipped when live';
-  const drawingSize = isCompact ? 36 : 50;
+  const drawingSize = isCompact ? 34 : 50;
 
   const accessibilityActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
