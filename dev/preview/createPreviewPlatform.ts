@@ -1,6 +1,7 @@
 import type { Platform } from '../../src/platform/Platform';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createStandIns } from '../standIns/createStandIns';
+import { FakeBilling } from '../standIns/FakeBilling';
 import { createPlainTokenStorage } from '../standIns/memoryStorage';
 import { createBrowserAudio } from './browserAudio';
 import { PreviewFileSystem } from './PreviewFileSystem';
@@ -21,6 +22,7 @@ export async function createPreviewPlatform() {
     ...createStandIns(),
     apiBaseUrl: new URLSearchParams(location.search).get('api') ?? DEFAULT_API_URL,
     openSqlConnection: openPreviewSqlConnection,
+    billing: new FakeBilling(browserStorage),
     keyValueStorage: browserStorage,
     tokenStorage: createPlainTokenStorage(browserStorage),
     fileSystem: await PreviewFileSystem.open(),

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { AudioPlatform } from './audio';
+import type { Billing } from './billing';
 import type { Bluetooth } from './bluetooth';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileSystem } from './fileSystem';
@@ -25,6 +26,7 @@ export interface Platform {
   readonly timer: Timer;
   readonly permissions: Permissions;
   readonly audio: AudioPlatform;
+  readonly billing: Billing;
   readonly bluetooth: Bluetooth;
   readonly deviceInfo: DeviceInfo;
   readonly haptics: Haptics;

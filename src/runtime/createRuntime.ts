@@ -44,7 +44,7 @@ export async function createRuntime(platform: Platform): Promise<Runtime> {
     const library = addGroup(await createLibraryServices({ ...core, ...audio }));
     const live = addGroup(await createLiveServices({ ...core, ...audio, ...devices, ...library }));
     const account = addGroup(await createAccountServices({ ...core, ...library, ...live }));
-    const store = addGroup(await createStoreServices({ ...core, ...library, ...account }));
+    const store = addGroup(await createStoreServices({ ...core, ...account }));
     groups.forEach(group => group.start?.());
     return {
       ...core,

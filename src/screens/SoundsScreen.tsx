@@ -5,6 +5,7 @@ import { SelectionFooter } from '../features/browser/SelectionFooter';
 import { SoundBrowser } from '../features/browser/SoundBrowser';
 import { PresetList } from '../features/library/PresetList';
 import { PackList } from '../features/packs/PackList';
+import { RestoreFooter } from '../features/store/RestoreFooter';
 import type { TabScreenProps } from '../navigation/routes';
 
 const SECTIONS: readonly SoundsSection[] = ['browse', 'library', 'store'];
@@ -19,7 +20,12 @@ export function SoundsScreen({ navigation, route }: TabScreenProps<'Sounds'>): R
       isScrollable={false}
       hasMargins={false}
       header={<SectionTabs sections={SECTIONS} section={section} onChange={showSection} />}
-      footer={section === 'browse' && <SelectionFooter />}
+      footer={
+        <>
+          {section === 'browse' && <SelectionFooter />}
+          {section === 'store' && <RestoreFooter />}
+        </>
+      }
     >
       {section === 'browse' && <SoundBrowser />}
       {section === 'library' && <PresetList onBrowse={() => showSection('browse')} />}

@@ -1,4 +1,5 @@
 import { createStandIns } from '../../dev/standIns/createStandIns';
+import { FakeBilling } from '../../dev/standIns/FakeBilling';
 import { MemoryFileSystem } from '../../dev/standIns/MemoryFileSystem';
 import { createMemoryStorage, createPlainTokenStorage } from '../../dev/standIns/memoryStorage';
 import { createHostAudio } from '../audioEngine/hostAudio';
@@ -18,6 +19,7 @@ export function createTestPlatform({ apiBaseUrl = '' } = {}) {
     openSqlConnection: async () => ({ ...connection, close() {} }),
     audio: createHostAudio(),
     fileSystem: new MemoryFileSystem(),
+    billing: new FakeBilling(createMemoryStorage()),
     keyValueStorage: createMemoryStorage(),
     tokenStorage: createPlainTokenStorage(createMemoryStorage()),
   };

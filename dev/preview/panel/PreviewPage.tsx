@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { PREVIEW_READY_MESSAGE, type PreviewHandle } from '../previewHandle';
+import { BillingControls } from './BillingControls';
 import { Select } from './controls';
 import { InstrumentControls } from './InstrumentControls';
 import { PhoneControls } from './PhoneControls';
@@ -69,6 +70,7 @@ export function PreviewPage(): ReactElement {
               phoneWindow={phone.phoneWindow}
             />
             <PhoneControls platform={phone.platform} />
+            <BillingControls platform={phone.platform} />
           </div>
         )}
         <ServerControls usesMemoryApi={usesMemoryApi} onChange={setUsesMemoryApi} />

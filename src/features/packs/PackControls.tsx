@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { SoundPack } from '../../catalog/catalogTypes';
-import { AppText, Icon } from '../../components';
+import { AppText } from '../../components';
+import { PurchaseControls } from '../store/PurchaseControls';
 import { DownloadControls, FAILURE_MESSAGES, RemovePackAction } from './DownloadControls';
 import { useDownloadStatus, useIsPackOwned } from './packHooks';
 import { PackStatusRow } from './PackStatusRow';
@@ -14,12 +15,18 @@ export function PackControls({ pack }: { pack: SoundPack }): ReactElement {
   }
   return (
     <>
-      <PackStatusRow label="Locked">
-        {status.isInstalled && <RemovePackAction pack={pack} />}
-        <Icon name="lock" size={20} />
-      </PackStatusRow>
+      {pack.productId !== null && !pack.withdrawn ? (
+        <PurchaseControls pack={pack} productId={pack.productId} />
+      ) : (
+        <PackStatusRow label="No longer on sale" />
+      )}
       {status.state === 'failed' && status.failure === 'forbidden' && (
         <AppText role="alert">{FAILURE_MESSAGES.forbidden}</AppText>
+      )}
+      {status.isInstalled && (
+        <PackStatusRow label="On this phone">
+          <RemovePackAction pack={pack} />
+        </PackStatusRow>
       )}
     </>
   );

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { EmptyState, Spinner } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { layout, spacing } from '../../theme';
-import { CatalogNotice } from '../browser/CatalogNotice';
 import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { PriceNotice } from '../store/PriceNotice';
 import { useListedPacks } from './packHooks';
 import { PackRow } from './PackRow';
 
@@ -25,8 +25,8 @@ export function PackList(): ReactElement {
   if (packs.length > 0) {
     return (
       <ScrollView contentContainerStyle={styles.content}>
-        <CatalogNotice />
         <View style={styles.rows}>
+          <PriceNotice />
           {packs.map(pack => (
             <PackRow key={pack.id} pack={pack} />
           ))}

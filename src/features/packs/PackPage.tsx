@@ -17,6 +17,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme';
 import { SelectionFooter } from '../browser/SelectionFooter';
 import { SoundGrid } from '../browser/SoundGrid';
+import { PriceNotice } from '../store/PriceNotice';
 import { PackControls } from './PackControls';
 import { PackDrawing } from './PackDrawing';
 import { useIsPackOwned, usePackSounds } from './packHooks';
@@ -36,6 +37,7 @@ export function PackPage({ pack, onBack }: { pack: SoundPack; onBack: () => void
 
   const details = (
     <>
+      {!isOwned && <PriceNotice />}
       <FormSection>
         <FormRow label="About">{pack.description}</FormRow>
         <FormRow label={isOwned ? ownedLabel : 'Unlock'}>

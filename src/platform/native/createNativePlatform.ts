@@ -1,8 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform as ReactNativePlatform } from 'react-native';
+import NativeBilling from '../../specs/NativeBilling';
 import type { Platform } from '../Platform';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { createNativeLifecycle } from './appLifecycle';
 import { createNativeAudio } from './audio';
+import { createNativeBilling } from './billing';
 import { NativeBluetooth } from './bluetooth';
 import { nativeDeviceInfo } from './deviceInfo';
 import { nativeHaptics, nativeKeepAwake } from './feedback';
@@ -26,6 +29,10 @@ export function createNativePlatform(): Platform {
     timer: nativeTimer,
     permissions: nativePermissions,
     audio: createNativeAudio(),
+    billing: createNativeBilling(
+      NativeBilling,
+      ReactNativePlatform.OS === 'ios' ? 'apple' : 'google',
+    ),
     bluetooth: new NativeBluetooth(nativeTimer),
     deviceInfo: nativeDeviceInfo,
     haptics: nativeHaptics,
