@@ -6,6 +6,7 @@ sampleSets:
     loopSeconds: 1.4
     model: &bowed
       type: sustained
+      spectralSlope: 0.9
       sourceCutoffHz: 6000
       sourceOrder: 1.5
       brightness: [0.4, 1.4]
@@ -20,9 +21,9 @@ sampleSets:
       # The air mode, the two corpus modes, the nasal dip and the bridge hill.
       body: &violin-body
         highpassHz: 230
-        lowpassHz: 5200
-        resonances: [[280, 45, 7], [465, 70, 7], [545, 70, 7], [1400, 600, -5], [2600, 1500, 10]]
-        ripple: 0.7
+        lowpassHz: 6000
+        resonances: [[280, 45, 7], [465, 70, 7], [545, 70, 7], [1400, 600, -2], [2600, 1500, 10]]
+        ripple: 0.55
       noises: [{ levelDb: -24, bandHz: [1200, 5000], decaySeconds: 0.16 }]
 
   # Without vibrato, for players who shape the pitch themselves.
@@ -69,8 +70,8 @@ sampleSets:
       airBandHz: [500, 4500]
       body:
         highpassHz: 88
-        lowpassHz: 3600
-        resonances: [[102, 20, 6], [190, 50, 7], [400, 120, 5], [800, 350, -4], [1600, 1000, 8]]
+        lowpassHz: 2700
+        resonances: [[102, 20, 6], [190, 50, 7], [400, 120, 5], [800, 350, -1], [1600, 1000, 8]]
         ripple: 0.7
 
   - id: double-bass
@@ -114,6 +115,8 @@ sampleSets:
     model: &section
       <<: *bowed
       playerCount: 7
+      # The players' lowest harmonics add in phase, and the others only in power.
+      harmonicsDb: [-8, -1]
       attackSeconds: 0.13
       bloomSeconds: 0.1
       onsetCents: 0
@@ -122,8 +125,8 @@ sampleSets:
       airDb: -30
       body: &section-body
         highpassHz: 65
-        lowpassHz: 5200
-        resonances: [[200, 120, 3], [480, 250, 4], [1300, 600, -3], [2600, 1600, 7]]
+        lowpassHz: 4400
+        resonances: [[200, 120, 3], [480, 250, 4], [1200, 700, 2], [2600, 1600, 7]]
         ripple: 0.45
       noises: []
 
@@ -152,10 +155,10 @@ sampleSets:
       <<: *section
       playerCount: 4
       spectralSlope: 0.55
-      harmonicsDb: [-4, -4]
+      harmonicsDb: [-9, -5]
       attackSeconds: 0.05
       # Each player's bow changes direction at about this rate.
-      vibratoHz: 10
+      vibratoHz: 14
       vibratoCents: 0
       jitterCents: 2.5
       tremoloDepth: 0.55

@@ -11,19 +11,19 @@ sampleSets:
       inharmonicity:
         &grand-stiffness { 21: 0.00022, 43: 0.00009, 60: 0.0003, 84: 0.0025, 108: 0.016 }
       excitationPosition: 0.118
-      excitationCutoffHz: { 21: 900, 48: 1050, 60: 1250, 84: 1700, 108: 2400 }
-      excitationOrder: 1.9
-      brightness: [0.3, 2.1]
-      spectralSlope: 0.9
+      excitationCutoffHz: { 21: 1100, 48: 1250, 72: 1500, 84: 1100, 96: 800 }
+      excitationOrder: 1.8
+      brightness: [0.24, 3.2]
+      spectralSlope: 0.85
       decaySeconds: { 21: 70, 48: 42, 60: 28, 84: 10, 108: 3.5 }
-      highDecaySeconds: { 21: 2.2, 60: 3.5, 96: 4 }
+      highDecaySeconds: { 21: 3, 60: 4.5, 96: 4 }
       aftersound: 0.42
       promptDecayRatio: 0.14
       unisonCents: 1.1
       body:
-        highpassHz: 85
-        lowpassHz: 7500
-        resonances: [[210, 160, 2], [520, 300, 2], [2900, 1500, 2]]
+        highpassHz: 66
+        lowpassHz: 9000
+        resonances: [[210, 160, 2], [520, 300, 2], [2400, 2000, 4]]
         ripple: 0.4
       noises:
         - { levelDb: -17, bandHz: [70, 420], decaySeconds: 0.28 }
@@ -120,16 +120,16 @@ sampleSets:
     model:
       type: string
       inharmonicity: { 31: 0.00001, 88: 0.0002 }
-      excitationPosition: 0.09
+      excitationPosition: 0.11
       excitationCutoffHz: 7000
       excitationOrder: 1.5
-      spectralSlope: 0.6
+      spectralSlope: 0.8
       decaySeconds: { 31: 45, 60: 26, 88: 9 }
       highDecaySeconds: 4.5
       aftersound: 0.6
       unisonCents: 1.2
       octaveLevel: 0.25
-      body: { highpassHz: 150, resonances: [[450, 300, 3], [3400, 2000, 3]], ripple: 0.5 }
+      body: { highpassHz: 110, resonances: [[450, 300, 3], [3400, 2000, 3]], ripple: 0.5 }
       noises:
         - { levelDb: -13, bandHz: [1800, 7000], decaySeconds: 0.025 }
         - { levelDb: -20, bandHz: [120, 500], decaySeconds: 0.12 }
@@ -142,7 +142,7 @@ sampleSets:
     model:
       type: electric-piano
       pickup: magnetic
-      pickupOffset: 0.42
+      pickupOffset: 0.55
       swing: { 31: 2.4, 60: 1.15, 96: 0.35 }
       dynamics: [0.2, 1.9]
       decaySeconds: { 31: 14, 60: 9, 96: 3.5 }

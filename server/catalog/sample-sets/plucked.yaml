@@ -8,11 +8,11 @@ sampleSets:
       type: string
       inharmonicity: 0.00004
       excitationPosition: 0.19
-      excitationCutoffHz: { 40: 1300, 82: 2200 }
+      excitationCutoffHz: { 40: 1700, 82: 2600 }
       excitationOrder: 1.6
       spectralSlope: 1.15
-      decaySeconds: { 40: 16, 82: 6 }
-      highDecaySeconds: 0.9
+      decaySeconds: { 40: 28, 82: 10 }
+      highDecaySeconds: 1.3
       promptDecayRatio: 0.2
       attackSeconds: 0.003
       body:
@@ -98,7 +98,7 @@ sampleSets:
       excitationCutoffHz: { 28: 520, 68: 950 }
       excitationOrder: 1.6
       spectralSlope: 1.15
-      decaySeconds: { 28: 14, 68: 6 }
+      decaySeconds: { 28: 22, 68: 9 }
       highDecaySeconds: 0.12
       promptDecayRatio: 0.16
       attackSeconds: 0.006
@@ -172,10 +172,10 @@ sampleSets:
     model:
       type: string
       excitationPosition: 0.27
-      excitationCutoffHz: { 31: 550, 60: 1200, 84: 1900 }
+      excitationCutoffHz: { 31: 650, 60: 1700, 84: 2400 }
       excitationOrder: 1.6
       decaySeconds: { 31: 3.2, 57: 1.7, 84: 0.7 }
-      highDecaySeconds: 0.25
+      highDecaySeconds: 0.35
       aftersound: 0.6
       unisonCents: 7
       attackSeconds: 0.006

@@ -9,6 +9,7 @@ sampleSets:
       spectralSlope: 1.25
       sourceCutoffHz: 3600
       playerCount: 7
+      harmonicsDb: [-6]
       attackSeconds: 0.16
       onsetCents: -12
       vibratoHz: 5.3
@@ -76,6 +77,7 @@ sampleSets:
     model:
       <<: *choir
       playerCount: 1
+      harmonicsDb: []
       spectralSlope: 1.7
       attackSeconds: 0.09
       onsetCents: -30

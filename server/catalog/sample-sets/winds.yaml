@@ -7,14 +7,14 @@ sampleSets:
     model:
       type: sustained
       spectralSlope: 1.2
-      harmonicsDb: [0, 1, 1, -3]
+      harmonicsDb: [0, 0, 4, -4]
       sourceCutoffHz: { 59: 1300, 91: 2100 }
-      sourceOrder: 1.7
+      sourceOrder: 2.3
       attackSeconds: { 59: 0.07, 91: 0.04 }
       vibratoHz: 5.1
       vibratoCents: 5
       tremoloDepth: 0.11
-      airDb: -28
+      airDb: -33
       airBandHz: [700, 5000]
       body: { highpassHz: 200, ripple: 0.15 }
       noises: [{ levelDb: -15, bandHz: [900, 3800], decaySeconds: 0.16 }]
@@ -78,14 +78,14 @@ sampleSets:
     loopSeconds: 1.1
     model:
       type: sustained
-      spectralSlope: 0.75
-      evenHarmonicsDb: -29
+      spectralSlope: 0.35
+      evenHarmonicsDb: -34
       sourceCutoffHz: { 38: 1300, 62: 1900, 86: 2600 }
-      sourceOrder: 2.3
+      sourceOrder: 3.2
       attackSeconds: 0.04
       jitterCents: 0.7
       shimmer: 0.018
-      airDb: -38
+      airDb: -44
       body: { highpassHz: 90, resonances: [[1500, 700, 3], [3200, 900, 4]], ripple: 0.2 }
 
   - id: oboe
@@ -95,7 +95,7 @@ sampleSets:
     model: &double-reed
       type: sustained
       spectralSlope: 0.55
-      sourceCutoffHz: 3200
+      sourceCutoffHz: 2100
       sourceOrder: 2.8
       attackSeconds: 0.028
       bloomSeconds: 0.02
@@ -105,8 +105,8 @@ sampleSets:
       airDb: -42
       body:
         {
-          highpassHz: 380,
-          resonances: [[1150, 520, 13], [2050, 600, -7], [3000, 700, 6]],
+          highpassHz: 520,
+          resonances: [[1250, 600, 13], [2050, 600, -7], [3000, 700, 6]],
           ripple: 0.25,
         }
 
@@ -117,7 +117,7 @@ sampleSets:
     model:
       <<: *double-reed
       sourceCutoffHz: 1400
-      sourceOrder: 2.3
+      sourceOrder: 2.9
       attackSeconds: 0.04
       vibratoCents: 2
       tremoloDepth: 0.03
@@ -155,8 +155,8 @@ sampleSets:
     model: &saxophone
       type: sustained
       spectralSlope: 0.85
-      sourceCutoffHz: 3300
-      sourceOrder: 1.7
+      sourceCutoffHz: 2900
+      sourceOrder: 2.4
       brightness: [0.35, 1.5]
       attackSeconds: 0.035
       onsetCents: -28
@@ -164,7 +164,7 @@ sampleSets:
       vibratoCents: 4
       jitterCents: 2
       shimmer: 0.045
-      airDb: -29
+      airDb: -33
       airBandHz: [1500, 7000]
       body:
         {
@@ -181,10 +181,10 @@ sampleSets:
     loopSeconds: *wind-loops
     model:
       <<: *saxophone
-      sourceCutoffHz: 2000
+      sourceCutoffHz: 2300
       brightness: [0.25, 1.7]
       attackSeconds: 0.05
-      airDb: -23
+      airDb: -27
       body:
         {
           highpassHz: 110,
@@ -281,8 +281,8 @@ sampleSets:
     loopSeconds: 1.1
     model:
       <<: *brass
-      sourceCutoffHz: 950
-      sourceOrder: 2
+      sourceCutoffHz: 1100
+      sourceOrder: 2.8
       attackSeconds: 0.035
       bloomSeconds: 0.06
       body: { highpassHz: 230, resonances: [[560, 400, 6], [1500, 700, 3]], ripple: 0.15 }
@@ -293,8 +293,9 @@ sampleSets:
     loopSeconds: *wind-loops
     model:
       <<: *brass
-      sourceCutoffHz: 330
-      sourceOrder: 2.4
+      sourceCutoffHz: 390
+      sourceOrder: 3.4
+      airDb: -60
       attackSeconds: 0.05
       body: { highpassHz: 80, resonances: [[240, 180, 5]], ripple: 0.15 }
       noises: [{ levelDb: -18, bandHz: [100, 600], decaySeconds: 0.08 }]
@@ -307,6 +308,7 @@ sampleSets:
     model:
       <<: *brass
       playerCount: 3
+      harmonicsDb: [-6]
       spectralSlope: 0.7
       sourceCutoffHz: 700
       attackSeconds: 0.055
@@ -324,6 +326,7 @@ sampleSets:
     model:
       <<: *brass
       playerCount: 4
+      harmonicsDb: [-9, -2]
       spectralSlope: 0.5
       sourceCutoffHz: { 38: 1200, 72: 2300 }
       sourceOrder: 1.9
