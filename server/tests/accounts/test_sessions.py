@@ -134,3 +134,13 @@ def test_a_deletion_code_cannot_reset_the_password(client, inbox):
     response = client.post("/auth/password-reset/confirm", json=body)
 
     assert get_error(response) == (400, "invalid_code")
+
+
+def test_a_code_works_once(client, inbox):
+    sign_up(client, inbox)
+    reset_password(client, inbox, NEW_PASSWORD)
+
+    body = {"email": EMAIL, "code": inbox[-1].code, "password": "yet another password"}
+    response = client.post("/auth/password-reset/confirm", json=body)
+
+    assert get_error(response) == (400, "invalid_code")

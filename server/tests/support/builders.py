@@ -110,7 +110,9 @@ def add_documents(session_factory, model, user_id, content, document_count):
             {"id": uuid4(), "revision": user.revision + index + 1}
             for index in range(document_count)
         ]
-        session.execute(insert(model).values(user_id=user_id, deleted=False, content=content), rows)
+        session.execute(
+            insert(model).values(user_id=user_id, deleted=content is None, content=content), rows
+        )
         user.revision += document_count
 
 

@@ -184,3 +184,11 @@ def test_a_deletion_frees_quota(device, fill_collection):
     device.put_document(None, base_revision=1)
 
     assert device.put_document("New", 0, uuid4()).status_code == 200
+
+
+def test_tombstones_are_bounded(client, user, session_factory):
+    add_documents(session_factory, SETUPS.model, user.id, None, SETUPS.max_row_count)
+
+    response = Device(client, SETUPS, user).put_document(None)
+
+    assert get_error(response) == (403, "quota_exceeded")

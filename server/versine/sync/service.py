@@ -26,10 +26,12 @@ class Collection:
     model: type[SyncedDocument]
     # Tombstones do not count.
     max_document_count: int
+    # Tombstones count. It bounds the storage of a client that creates and deletes without end.
+    max_row_count: int
 
 
-PRESETS = Collection("presets", Preset, 5000)
-SETUPS = Collection("setups", LiveSetup, 500)
+PRESETS = Collection("presets", Preset, max_document_count=5000, max_row_count=100_000)
+SETUPS = Collection("setups", LiveSetup, max_document_count=500, max_row_count=10_000)
 
 
 def serialize_record(document: SyncedDocument) -> dict[str, Any]:
@@ -54,17 +56,22 @@ def allocate_revision(session: Session, user_id: UUID) -> int:
     return revision
 
 
-def check_quota(session: Session, collection: Collection, user_id: UUID) -> None:
+def check_quota(
+    session: Session, collection: Collection, user_id: UUID, *, adds_document: bool, adds_row: bool
+) -> None:
+    if not (adds_document or adds_row):
+        return
     model = collection.model
-    document_count = session.execute(
-        select(func.count()).where(model.user_id == user_id, ~model.deleted)
-    ).scalar_one()
-    if document_count >= collection.max_document_count:
-        raise ApiError(
-            403,
-            "quota_exceeded",
-            f"An account holds at most {collection.max_document_count} {collection.resource}",
-        )
+    document_count, row_count = session.execute(
+        select(func.count().filter(~model.deleted), func.count()).where(model.user_id == user_id)
+    ).one()
+    if adds_document and document_count >= collection.max_document_count:
+        limit = f"{collection.max_document_count} {collection.resource}"
+    elif adds_row and row_count >= collection.max_row_count:
+        limit = f"{collection.max_row_count} {collection.resource}, including deleted ones"
+    else:
+        return
+    raise ApiError(403, "quota_exceeded", f"An account holds at most {limit}")
 
 
 def write_document(
@@ -90,8 +97,10 @@ def write_document(
                 f"baseRevision must be {document.revision}, got {write.base_revision}",
                 extra_fields={"current": serialize_record(document)},
             )
-    if not write.deleted and (document is None or document.deleted):
-        check_quota(session, collection, user.id)
+    adds_document = not write.deleted and (document is None or document.deleted)
+    check_quota(
+        session, collection, user.id, adds_document=adds_document, adds_row=document is None
+    )
 
     if document is None:
         document = collection.model(user_id=user.id, id=document_id)
