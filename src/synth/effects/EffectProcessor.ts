@@ -7,8 +7,6 @@ export const TAIL_ATTENUATION_DB = 80;
 export const FADE_TIME_CONSTANT_SECONDS = 0.008;
 /** A fade is below -80 dB after this time. */
 export const FADE_SECONDS = 0.08;
-/** Filter coefficients change once a quantum, so a cutoff needs a slower approach than a gain. */
-export const CUTOFF_TIME_CONSTANT_SECONDS = 0.04;
 
 export type EffectParams<Type extends EffectType> = Extract<Effect, { type: Type }>['params'];
 

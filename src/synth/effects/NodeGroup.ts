@@ -13,6 +13,13 @@ import { SmoothedParam } from '../../audio/SmoothedParam';
 
 /** The Butterworth Q, in decibels. It has no peak, so a feedback loop through it stays stable. */
 const BUTTERWORTH_Q_DB = -3.0103;
+const REFERENCE_CUTOFF_HZ = 1000;
+/** Filter coefficients change once a quantum, so a cutoff needs a slower approach than a gain. */
+const CUTOFF_TIME_CONSTANT_SECONDS = 0.04;
+
+function convertCutoffToCents(cutoffHz: number): number {
+  return 1200 * Math.log2(cutoffHz / REFERENCE_CUTOFF_HZ);
+}
 
 /** Creates nodes and disconnects them together. The engine never frees a connected cycle. */
 export class NodeGroup {
@@ -51,6 +58,14 @@ export class NodeGroup {
 
   smooth(param: AudioParam, initialValue: number): SmoothedParam {
     return new SmoothedParam(this.timing, param, initialValue);
+  }
+
+  /** Returns a setter that moves the cutoff evenly in pitch. A sweep in hertz would start abruptly. */
+  smoothCutoff(filter: BiquadFilterNode, initialHz: number): (cutoffHz: number) => void {
+    filter.frequency.value = REFERENCE_CUTOFF_HZ;
+    const detune = this.smooth(filter.detune, convertCutoffToCents(initialHz));
+    return cutoffHz =>
+      detune.setTarget(convertCutoffToCents(cutoffHz), CUTOFF_TIME_CONSTANT_SECONDS);
   }
 
   createGain(gain?: number): GainNode {

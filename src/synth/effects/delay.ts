@@ -1,12 +1,7 @@
 import { RENDER_QUANTUM_FRAMES } from '../../audio/renderQuantum';
 import { PARAMETERS } from '../parameters';
 import { createCrossfadingDelay } from './crossfadingDelay';
-import {
-  CUTOFF_TIME_CONSTANT_SECONDS,
-  TAIL_ATTENUATION_DB,
-  type EffectDefinition,
-  type EffectParams,
-} from './EffectProcessor';
+import { TAIL_ATTENUATION_DB, type EffectDefinition, type EffectParams } from './EffectProcessor';
 
 /** A cycle adds one quantum to each repeat; this is its length at the lowest sample rate. */
 const CYCLE_LATENCY_SECONDS = RENDER_QUANTUM_FRAMES / 44100;
@@ -32,14 +27,14 @@ export const delay: EffectDefinition<EffectParams<'delay'>> = {
       PARAMETERS.delay.timeSeconds.maximum,
     );
     toneFilter.connect(feedbackGain).connect(loopInput);
-    const tone = nodes.smooth(toneFilter.frequency, params.toneHz);
+    const setTone = nodes.smoothCutoff(toneFilter, params.toneHz);
     const feedback = nodes.smooth(feedbackGain.gain, params.feedback);
 
     return {
       output: toneFilter,
       update(nextParams) {
         line.setDelay(nextParams.timeSeconds);
-        tone.setTarget(nextParams.toneHz, CUTOFF_TIME_CONSTANT_SECONDS);
+        setTone(nextParams.toneHz);
         feedback.setTarget(nextParams.feedback);
       },
     };

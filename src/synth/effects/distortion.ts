@@ -1,9 +1,5 @@
 import { createShaperCurve } from '../../audio/shaperCurve';
-import {
-  CUTOFF_TIME_CONSTANT_SECONDS,
-  type EffectDefinition,
-  type EffectParams,
-} from './EffectProcessor';
+import { type EffectDefinition, type EffectParams } from './EffectProcessor';
 
 /** The clipping curve spans ±8, where tanh has reached its limit. */
 const CLIP_INPUT_RANGE = 8;
@@ -40,7 +36,7 @@ export const distortion: EffectDefinition<EffectParams<'distortion'>> = {
       return node;
     });
     const toneFilter = nodes.createLowpass();
-    const tone = nodes.smooth(toneFilter.frequency, params.toneHz);
+    const setTone = nodes.smoothCutoff(toneFilter, params.toneHz);
     input
       .connect(driveGain)
       .connect(nodes.createShaper(CLIP_CURVE))
@@ -51,7 +47,7 @@ export const distortion: EffectDefinition<EffectParams<'distortion'>> = {
       output: toneFilter,
       update(nextParams) {
         drive.setTarget(nextParams.drive);
-        tone.setTarget(nextParams.toneHz, CUTOFF_TIME_CONSTANT_SECONDS);
+        setTone(nextParams.toneHz);
       },
     };
   },

@@ -2,12 +2,7 @@ import { RENDER_QUANTUM_FRAMES } from '../../audio/renderQuantum';
 import { PARAMETERS } from '../parameters';
 import { createCrossfadingDelay } from './crossfadingDelay';
 import { DIFFUSION_SECONDS, createDiffuser } from './diffuser';
-import {
-  CUTOFF_TIME_CONSTANT_SECONDS,
-  TAIL_ATTENUATION_DB,
-  type EffectDefinition,
-  type EffectParams,
-} from './EffectProcessor';
+import { TAIL_ATTENUATION_DB, type EffectDefinition, type EffectParams } from './EffectProcessor';
 
 /** Loop lengths with no simple ratios, so that their echoes and resonances do not coincide. */
 const LOOP_SECONDS = [0.0437, 0.0541, 0.0619, 0.0733, 0.0839, 0.0971, 0.1093, 0.1277];
@@ -69,8 +64,8 @@ export const reverb: EffectDefinition<EffectParams<'reverb'>> = {
       const gain = nodes.smooth(loopGain.gain, getLoopGain(loopSeconds, params.decaySeconds));
       return { loopSeconds, filter, gain };
     });
-    const cutoffs = [inputFilter, ...lines.map(line => line.filter)].map(filter =>
-      nodes.smooth(filter.frequency, params.dampingHz),
+    const cutoffSetters = [inputFilter, ...lines.map(line => line.filter)].map(filter =>
+      nodes.smoothCutoff(filter, params.dampingHz),
     );
 
     // The junction is the only tap, so rendering enters every cycle there and all have one latency.
@@ -92,7 +87,7 @@ export const reverb: EffectDefinition<EffectParams<'reverb'>> = {
             DECAY_TIME_CONSTANT_SECONDS,
           ),
         );
-        cutoffs.forEach(cutoff => cutoff.setTarget(dampingHz, CUTOFF_TIME_CONSTANT_SECONDS));
+        cutoffSetters.forEach(setCutoff => setCutoff(dampingHz));
         level.setTarget(junctionMakeup * getOutputGain(decaySeconds), DECAY_TIME_CONSTANT_SECONDS);
       },
     };

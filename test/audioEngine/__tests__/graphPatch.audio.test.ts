@@ -134,3 +134,12 @@ test('an AudioParam that is not rendered keeps the last of 200 values', () => {
   playConstant(context, gain, 0.5);
   expect(renderSeconds(context, 0.05).left.at(-1)).toBeCloseTo(0.5, 4);
 });
+
+test('a low-pass filter does not overshoot when its cutoff drops', () => {
+  const filter = context.createBiquadFilter();
+  filter.frequency.value = 10000;
+  filter.frequency.setValueAtTime(40, 0.05);
+  filter.connect(context.destination);
+  playSine(context, filter, { frequencyHz: 3000, amplitude: 0.2 });
+  expect(getPeak(renderSeconds(context, 0.2).left)).toBeLessThan(0.3);
+});
