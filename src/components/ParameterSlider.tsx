@@ -1,12 +1,11 @@
-import Slider from '@react-native-community/slider';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   View,
   type AccessibilityActionEvent,
   type GestureResponderEvent,
 } from 'react-native';
-import { layout, spacing } from '../theme';
+import { spacing } from '../theme';
 import { AppText } from './AppText';
 import {
   convertPositionToValue,
@@ -15,13 +14,12 @@ import {
   type ValueRange,
 } from '../utilities/valueScale';
 import { SliderTrack, StageSliderTrack } from './SliderTrack';
+import { SystemSlider } from './SystemSlider';
+import { useStableCallback } from './useStableCallback';
 
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const POSITION_STEP = 1 / 500;
 /** A touch is classified as a drag or a scroll once it has moved this far. */
 const TOUCH_SLOP = 6;
-/** The system slider insets its track by about half its thumb. */
-const SYSTEM_TRACK_INSET = 10;
 
 export interface ParameterSliderProps extends ValueRange {
   /** The accessible name. The surrounding `FormRow` shows the visible label. */
@@ -62,6 +60,8 @@ export function ParameterSlider({
   const touchRef = useRef<TouchState | null>(null);
   const displayedValue = drag?.value ?? value;
   const valueText = formatValue(displayedValue);
+  // The system slider stutters if its value changes during a drag. Deferring renders it in a later task.
+  const systemPosition = useDeferredValue(convertValueToPosition(drag?.startValue ?? value, range));
   const isStage = variant === 'stage';
   const Track = isStage ? StageSliderTrack : SliderTrack;
 
@@ -83,14 +83,14 @@ export function ParameterSlider({
     }
   }
 
-  function handleValueChange(position: number): void {
+  const handleValueChange = useStableCallback((position: number) => {
     const touchKind = touchRef.current?.kind ?? 'drag';
     const nextValue = convertPositionToValue(position, range);
     if (touchKind === 'drag' && nextValue !== displayedValue) {
       setDrag({ startValue: drag?.startValue ?? value, value: nextValue });
       onChange?.(nextValue);
     }
-  }
+  });
 
   function commitValue(nextValue: number): void {
     if (nextValue !== displayedValue) {
@@ -100,7 +100,7 @@ export function ParameterSlider({
     setDrag(null);
   }
 
-  function handleSlidingComplete(position: number): void {
+  const handleSlidingComplete = useStableCallback((position: number) => {
     if (touchRef.current?.kind === 'scroll') {
       // Remounting returns the system thumb to the unchanged value.
       setScrollCount(count => count + 1);
@@ -108,7 +108,7 @@ export function ParameterSlider({
       commitValue(convertPositionToValue(position, range));
     }
     touchRef.current = null;
-  }
+  });
 
   function handleTouchCancel(): void {
     // A native gesture took over. If that is the slider's own, its changes must pass.
@@ -141,23 +141,14 @@ export function ParameterSlider({
         style={styles.control}
       >
         <Track position={convertValueToPosition(displayedValue, range)} isDisabled={isDisabled} />
-        <View aria-hidden style={styles.systemSliderFrame}>
-          <Slider
-            key={scrollCount}
-            testID={`${label} slider`}
-            // The system slider stutters when its value prop changes during a drag.
-            value={convertValueToPosition(drag?.startValue ?? value, range)}
-            step={POSITION_STEP}
-            tapToSeek
-            disabled={isDisabled}
-            onValueChange={handleValueChange}
-            onSlidingComplete={handleSlidingComplete}
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            style={styles.systemSlider}
-          />
-        </View>
+        <SystemSlider
+          key={scrollCount}
+          testID={`${label} slider`}
+          position={systemPosition}
+          isDisabled={isDisabled}
+          onValueChange={handleValueChange}
+          onSlidingComplete={handleSlidingComplete}
+        />
       </View>
       <AppText
         aria-hidden
@@ -176,16 +167,6 @@ export function ParameterSlider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   control: { flex: 1 },
-  systemSliderFrame: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -SYSTEM_TRACK_INSET,
-    right: -SYSTEM_TRACK_INSET,
-    // Hides the shadow of the iOS thumb. iOS sends no touch to a view with opacity below 0.01.
-    opacity: 0.02,
-  },
-  systemSlider: { height: layout.touchTarget },
   value: { minWidth: 66, textAlign: 'right', pointerEvents: 'none' },
   stageValue: { minWidth: 80 },
 });

@@ -9,10 +9,10 @@ import type { StoredState } from '../settings/storedState';
 import type { LiveSetup } from '../setups/liveSetup';
 import type { PerformanceGate } from '../utilities/performanceGate';
 import { loadSetupSlots, type LoadedSlot, type SlotLoaderDependencies } from './loadSetupSlots';
-import type { QuickControlName } from './quickControls';
+import { QUICK_CONTROL_NAMES, type QuickControlName } from './quickControls';
 
-/** The screen follows changes made over MIDI after this delay, outside the note path. */
-export const PUBLISH_DELAY_MS = 30;
+/** The store follows the router at this interval, outside the note path. */
+const PUBLISH_INTERVAL_MS = 16;
 
 /** Stored while Live Mode is open, so it is present at launch only if the app was killed. */
 export const storedResumeSchema = z.object({
@@ -29,7 +29,7 @@ export interface LiveSessionState {
   readonly loadProgress: number;
   readonly slots: readonly LoadedSlot[];
   readonly activeIndex: number;
-  readonly quickControls: QuickControls | null;
+  readonly quickControls: Partial<QuickControls>;
 }
 
 const CLOSED_STATE: LiveSessionState = {
@@ -38,7 +38,7 @@ const CLOSED_STATE: LiveSessionState = {
   loadProgress: 0,
   slots: [],
   activeIndex: 0,
-  quickControls: null,
+  quickControls: {},
 };
 
 export interface LiveSessionDependencies extends SlotLoaderDependencies {
@@ -60,6 +60,7 @@ export class LiveSession {
   private playableIndexes: number[] = [];
   /** Current within the note path, ahead of the store. */
   private activeIndex = 0;
+  private lastPublishedControl: QuickControlName = 'volume';
   private openGeneration = 0;
   private cancelPublish: (() => void) | null = null;
   private unsubscribeFromRouter: (() => void) | null = null;
@@ -103,8 +104,13 @@ export class LiveSession {
       this.activeIndex = index;
       this.schedulePublish();
     });
-    this.publishState();
-    this.store.setState({ status: 'ready', slots });
+    this.store.setState({
+      status: 'ready',
+      slots,
+      activeIndex: this.activeIndex,
+      quickControls: midiRouter.getQuickControls(),
+    });
+    this.storeResumePoint();
     void settings.update({ lastSetupId: setup.id });
   }
 
@@ -145,7 +151,7 @@ export class LiveSession {
     this.dependencies.midiRouter.selectSlot(this.playableIndexes[position]);
   }
 
-  /** Safe in the note path. */
+  /** For a MIDI controller. Safe in the note path. */
   setQuickControl(name: QuickControlName, value: number): void {
     this.dependencies.midiRouter.setQuickControl(name, value);
     this.schedulePublish();
@@ -154,23 +160,49 @@ export class LiveSession {
   /** For the end of a slider drag, which needs the new value in the store at once. */
   commitQuickControl(name: QuickControlName, value: number): void {
     this.dependencies.midiRouter.setQuickControl(name, value);
-    this.publishState();
+    this.publishQuickControl(name);
   }
 
   private schedulePublish(): void {
     this.cancelPublish ??= this.dependencies.timer.setTimeout(() => {
       this.cancelPublish = null;
-      this.publishState();
-    }, PUBLISH_DELAY_MS);
+      this.publishNextChange();
+    }, PUBLISH_INTERVAL_MS);
   }
 
-  private publishState(): void {
-    const { midiRouter, storedResume } = this.dependencies;
+  /** Publishes one change a task, so that a note never waits for the tiles and three sliders to render. */
+  private publishNextChange(): void {
+    const { activeIndex, quickControls } = this.store.getState();
+    const currentControls = this.dependencies.midiRouter.getQuickControls();
+    // Starting after the last published control keeps one moving knob from starving the others.
+    const firstIndex = QUICK_CONTROL_NAMES.indexOf(this.lastPublishedControl) + 1;
+    const changedName = [...QUICK_CONTROL_NAMES, ...QUICK_CONTROL_NAMES]
+      .slice(firstIndex)
+      .find(name => quickControls[name] !== currentControls[name]);
+
+    this.storeResumePoint();
+    if (activeIndex !== this.activeIndex) {
+      this.store.setState({ activeIndex: this.activeIndex });
+      this.schedulePublish();
+    } else if (changedName) {
+      this.publishQuickControl(changedName);
+      this.schedulePublish();
+    }
+  }
+
+  private publishQuickControl(name: QuickControlName): void {
+    const value = this.dependencies.midiRouter.getQuickControls()[name];
+    this.lastPublishedControl = name;
+    this.store.setState(state => ({ quickControls: { ...state.quickControls, [name]: value } }));
+  }
+
+  private storeResumePoint(): void {
     const { activeIndex, setupId } = this;
-    this.store.setState({ activeIndex, quickControls: { ...midiRouter.getQuickControls() } });
-    const { resumePoint } = storedResume.store.getState();
+    const { resumePoint } = this.resumeStore.getState();
     if (resumePoint?.setupId !== setupId || resumePoint.slotIndex !== activeIndex) {
-      void storedResume.update({ resumePoint: { setupId, slotIndex: activeIndex } });
+      void this.dependencies.storedResume.update({
+        resumePoint: { setupId, slotIndex: activeIndex },
+      });
     }
   }
 

@@ -11,11 +11,11 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { TARGET_LABELS } from './targetLabels';
 
 function QuickControlSlider({ name }: { name: QuickControlName }): ReactElement {
-  const { liveSession } = useRuntime();
+  const { liveSession, midiRouter } = useRuntime();
   const parameter = QUICK_CONTROL_PARAMETERS[name];
   const value = useStore(
     liveSession.store,
-    state => state.quickControls?.[name] ?? parameter.defaultValue,
+    state => state.quickControls[name] ?? parameter.defaultValue,
   );
   return (
     <ParameterSlider
@@ -23,7 +23,7 @@ function QuickControlSlider({ name }: { name: QuickControlName }): ReactElement 
       label={TARGET_LABELS[name]}
       {...getParameterSliderProps(parameter)}
       value={value}
-      onChange={nextValue => liveSession.setQuickControl(name, nextValue)}
+      onChange={nextValue => midiRouter.setQuickControl(name, nextValue)}
       onCommit={nextValue => liveSession.commitQuickControl(name, nextValue)}
     />
   );

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { AppText } from '../../components';
 import type { LoadedSlot } from '../../live/loadSetupSlots';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { COLORS, layout, ThemeProvider } from '../../theme';
+import { COLORS, InvertedTheme, layout } from '../../theme';
 import { SoundDrawing } from '../soundDrawing';
 import { computeTileMetrics, TILE_LINE_HEIGHT_RATIO, type TileSize } from './tileLayout';
 
@@ -15,13 +15,22 @@ interface SlotTileProps extends TileSize {
   slot: LoadedSlot;
 }
 
-/** Subscribes to its own active state, so that a switch re-renders only the two tiles involved. */
-function TileFace({ slot, width, height }: SlotTileProps): ReactElement {
-  const { liveSession } = useRuntime();
-  const isActive = useStore(liveSession.store, state => state.activeIndex === slot.index);
-  const scheme = isActive ? 'light' : 'dark';
+function createFontStyle(fontSize: number): TextStyle {
+  return { fontSize, lineHeight: fontSize * TILE_LINE_HEIGHT_RATIO };
+}
+
+const TileFace = memo(function TileFaceView({
+  slot,
+  width,
+  height,
+  isInverted,
+}: SlotTileProps & { isInverted: boolean }): ReactElement {
   const isPlayable = slot.slotSound !== null;
-  const tone = isPlayable ? 'primary' : 'secondary';
+  const textProps = {
+    variant: 'title',
+    tone: isPlayable ? 'primary' : 'secondary',
+    allowFontScaling: false,
+  } as const;
   const { padding, numberFontSize, nameFontSize, nameLineCount, drawingSize } = computeTileMetrics({
     width,
     height,
@@ -29,21 +38,15 @@ function TileFace({ slot, width, height }: SlotTileProps): ReactElement {
   const { engineParams, baseSound } = slot.resolvedSound;
   return (
     <View
-      accessible
-      role="radio"
-      aria-label={`${slot.index + 1}, ${slot.name}${isPlayable ? '' : ', unavailable'}`}
-      aria-checked={isActive}
-      aria-disabled={!isPlayable}
-      accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={() => liveSession.selectSlot(slot.index)}
+      aria-hidden
       style={[
         styles.face,
         !isPlayable && styles.unavailableFace,
-        isActive && styles.activeFace,
+        isInverted && styles.invertedFace,
         { width, height, padding },
       ]}
     >
-      <ThemeProvider scheme={scheme}>
+      <InvertedTheme isInverted={isInverted}>
         {engineParams && drawingSize > 0 && (
           <View style={[styles.drawing, { top: padding, right: padding }]}>
             <SoundDrawing
@@ -54,27 +57,40 @@ function TileFace({ slot, width, height }: SlotTileProps): ReactElement {
             />
           </View>
         )}
-        <AppText
-          variant="title"
-          tone={tone}
-          allowFontScaling={false}
-          style={{ fontSize: numberFontSize, lineHeight: numberFontSize * TILE_LINE_HEIGHT_RATIO }}
-        >
+        <AppText {...textProps} style={createFontStyle(numberFontSize)}>
           {slot.index + 1}
         </AppText>
         <AppText
-          variant="title"
-          tone={tone}
-          allowFontScaling={false}
+          {...textProps}
           numberOfLines={nameLineCount}
-          style={[
-            !isPlayable && styles.unavailableName,
-            { fontSize: nameFontSize, lineHeight: nameFontSize * TILE_LINE_HEIGHT_RATIO },
-          ]}
+          style={[createFontStyle(nameFontSize), !isPlayable && styles.unavailableName]}
         >
           {slot.name}
         </AppText>
-      </ThemeProvider>
+      </InvertedTheme>
+    </View>
+  );
+});
+
+/** Both faces stay mounted, so a switch re-renders only this component, in the two tiles involved. */
+function TileFaces(props: SlotTileProps): ReactElement {
+  const { index, name, slotSound } = props.slot;
+  const { liveSession } = useRuntime();
+  const isActive = useStore(liveSession.store, state => state.activeIndex === index);
+  return (
+    <View
+      accessible
+      role="radio"
+      aria-label={`${index + 1}, ${name}${slotSound ? '' : ', unavailable'}`}
+      aria-checked={isActive}
+      aria-disabled={!slotSound}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      onAccessibilityAction={() => liveSession.selectSlot(index)}
+    >
+      <TileFace {...props} isInverted={false} />
+      <View collapsable={false} style={isActive ? styles.visibleOverlay : styles.hiddenOverlay}>
+        <TileFace {...props} isInverted />
+      </View>
     </View>
   );
 }
@@ -90,7 +106,7 @@ export const SlotTile = memo(function SlotTileView(props: SlotTileProps): ReactE
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        <TileFace {...props} />
+        <TileFaces {...props} />
       </View>
     </GestureDetector>
   );
@@ -103,8 +119,10 @@ const styles = StyleSheet.create({
     borderWidth: layout.ruleWidth,
     borderColor: COLORS.dark.border,
   },
-  activeFace: { backgroundColor: COLORS.dark.textPrimary, borderColor: COLORS.dark.textPrimary },
+  invertedFace: { backgroundColor: COLORS.dark.textPrimary, borderColor: COLORS.dark.textPrimary },
   unavailableFace: { borderStyle: 'dashed' },
   unavailableName: { textDecorationLine: 'line-through' },
+  visibleOverlay: { position: 'absolute' },
+  hiddenOverlay: { position: 'absolute', opacity: 0 },
   drawing: { position: 'absolute' },
 });

@@ -147,3 +147,13 @@ test('offers nothing to resume after an exit', async () => {
 
   expect(restartedApp.liveSession.resumeStore.getState().resumePoint).toBeNull();
 });
+
+test('publishes every quick control that a controller changed', async () => {
+  await openSetup(['A']);
+
+  app.liveSession.setQuickControl('cutoffHz', 500);
+  app.liveSession.setQuickControl('volume', 0.3);
+  await settleTasks();
+
+  expect(getState().quickControls).toMatchObject({ cutoffHz: 500, volume: 0.3 });
+});

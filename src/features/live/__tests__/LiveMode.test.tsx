@@ -50,17 +50,15 @@ test('highlights the slot that a program change selects', async () => {
 
 test('re-renders only the two tiles of a switch', async () => {
   await openLiveMode(['A', 'B', 'C', 'D']);
-  // A render creates a new style array, so an unchanged identity means that none happened.
-  const readStyles = () =>
-    [...screen.getAllByRole('radio'), screen.getByRole('heading')].map(
-      element => element.props.style,
-    );
-  const previousStyles = readStyles();
+  // A render replaces the props object, so an unchanged identity means that none happened.
+  const readProps = () =>
+    [...screen.getAllByRole('radio'), screen.getByRole('heading')].map(element => element.props);
+  const previousProps = readProps();
 
   await fireEvent(screen.getByRole('radio', { name: '3, C' }), 'accessibilityAction');
   await act(settleTasks);
 
-  expect(readStyles().map((style, index) => style !== previousStyles[index])).toEqual([
+  expect(readProps().map((props, index) => props !== previousProps[index])).toEqual([
     true,
     false,
     true,
