@@ -87,6 +87,13 @@ def test_an_invalid_source_publishes_nothing(publish, catalog_source, client):
     assert get_entries(client, "sounds", since=1) == {}
 
 
+def test_refuses_a_model_that_renders_silence(publish, catalog_source):
+    catalog_source.sample_sets["paid-bell"]["model"]["modes"] = [[500, 0, 1]]
+
+    with pytest.raises(CatalogError, match="paid-bell: the model is silent at root note 50"):
+        publish()
+
+
 def test_concurrent_publishes_make_one_release(catalog_source, session_factory, settings):
     arguments = (session_factory, catalog_source.write(), settings.pack_directory)
 

@@ -9,8 +9,8 @@ from threadpoolctl import threadpool_limits
 from versine.catalog.definitions import CatalogError, CatalogSource
 from versine.catalog.engine_params import get_sample_set_id
 from versine.catalog.schemas import PREVIEW_PATH, Catalog, Pack, Sound
+from versine.instruments.multisample import SampleError
 from versine.packs.container import Zone, decode_pack, encode_pack
-from versine.packs.recordings import RecordingError
 from versine.packs.sample_sets import load_zones
 from versine.packs.storage import PackStorage, store_file
 from versine.packs.zones import create_preview
@@ -104,8 +104,8 @@ def render_sample_sets(
             return load_zones(
                 sample_set_id, source.sample_sets[sample_set_id], source.directory, storage
             )
-        except RecordingError as error:
-            raise CatalogError([f"sample set {sample_set_id}: recordings: {error}"]) from None
+        except SampleError as error:
+            raise CatalogError([f"sample set {sample_set_id}: {error}"]) from None
 
     # NumPy and libsndfile release the interpreter lock, so threads render in parallel. BLAS's own
     # threads would only compete with them.

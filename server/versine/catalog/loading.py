@@ -20,8 +20,7 @@ from versine.catalog.engine_params import (
     get_sample_set_id,
 )
 from versine.catalog.yaml_files import read_yaml_file
-from versine.instruments.multisample import Multisample
-from versine.packs.recordings import RecordingError
+from versine.instruments.multisample import Multisample, SampleError
 from versine.packs.sample_sets import RecordedMultisample, SampleSet, find_duration_problems
 
 SOUND_FILE_DEFAULT_KEYS = ("packId", "category")
@@ -77,7 +76,7 @@ class SourceLoader:
                     continue
                 try:
                     problems = find_duration_problems(sample_set, self._directory)
-                except RecordingError as error:
+                except SampleError as error:
                     problems = [f"recordings: {error}"]
                 self._problems.extend(f"{location}: {problem}" for problem in problems)
                 yield sample_set_id, sample_set

@@ -39,6 +39,8 @@ class DenseModes(Definition):
         amplitudes = ratios**-1.0 * np.exp(2j * np.pi * random.random(self.count))
         decays_seconds = decay_seconds * (ratios / low_ratio) ** -0.3
         modes = render_modes(note, note.frequency_hz * ratios, amplitudes, decays_seconds)
+        if not modes.any():
+            return modes
         gain = convert_db_to_gain(self.level_db) * note.velocity / get_rms(modes[:REFERENCE_FRAMES])
         return gain * modes * get_smooth_ramp(note.frame_times / self.bloom_seconds)
 

@@ -41,6 +41,10 @@ K_WEIGHTING = (
 )
 
 
+class SampleError(Exception):
+    """A sample that cannot be made. The message names its file or its note."""
+
+
 @dataclass(frozen=True)
 class Sample:
     """Mono audio at `SAMPLE_RATE`, before the key ranges are assigned."""
@@ -127,10 +131,12 @@ def measure_loudness(audio: Signal) -> float:
 
 def match_loudness(samples: list[Sample]) -> list[Sample]:
     """Give every sample the same loudness. The synth applies the velocity's gain."""
-    matched = [
-        replace(sample, audio=sample.audio * (TARGET_RMS / measure_loudness(sample.audio)))
-        for sample in samples
-    ]
+    matched = []
+    for sample in samples:
+        loudness = measure_loudness(sample.audio)
+        if not loudness > 0:
+            raise SampleError(f"the model is silent at root note {sample.root_note}")
+        matched.append(replace(sample, audio=sample.audio * (TARGET_RMS / loudness)))
     return limit_peak(matched)
 
 

@@ -15,6 +15,7 @@ from versine.instruments.multisample import (
     MAX_VELOCITY,
     MIN_LOOP_SECONDS,
     Sample,
+    SampleError,
     Velocity,
 )
 from versine.instruments.note import (
@@ -33,10 +34,6 @@ SILENCE_PEAK = 1e-4
 END_FADE_FRAMES = SAMPLE_RATE // 200
 MAX_CROSSFADE_BLOCKS = 15
 LOOP_SEARCH_BLOCKS = 40
-
-
-class RecordingError(Exception):
-    """An unusable audio file. The message names the file."""
 
 
 class Recording(Definition):
@@ -65,24 +62,24 @@ class Recording(Definition):
         """Check the file's header, and return the seconds of it that the sample uses."""
         path = catalog_directory / self.file
         if not path.is_file():
-            raise RecordingError(f"{self.file} does not exist")
+            raise SampleError(f"{self.file} does not exist")
         try:
             header = soundfile.info(path)
         except soundfile.SoundFileError:
-            raise RecordingError(f"{self.file} is not a readable WAV file") from None
+            raise SampleError(f"{self.file} is not a readable WAV file") from None
         if not MIN_SAMPLE_RATE <= header.samplerate <= MAX_SAMPLE_RATE:
-            raise RecordingError(
+            raise SampleError(
                 f"the sample rate of {self.file} must be between {MIN_SAMPLE_RATE} and "
                 f"{MAX_SAMPLE_RATE}, got {header.samplerate}"
             )
         used_seconds = self.loop_seconds[1] if self.loop_seconds else self.end_seconds
         used_seconds = used_seconds or float(header.duration)
         if used_seconds > header.duration:
-            raise RecordingError(
+            raise SampleError(
                 f"{self.file} lasts {header.duration:g} s, so it cannot end at {used_seconds:g} s"
             )
         if used_seconds < MIN_DURATION_SECONDS:
-            raise RecordingError(
+            raise SampleError(
                 f"{self.file} must last at least {MIN_DURATION_SECONDS} s, got {used_seconds:g} s"
             )
         return used_seconds
@@ -101,10 +98,10 @@ class Recording(Definition):
             sample_rate = file.samplerate
             audio = file.read(round(duration_seconds * sample_rate), always_2d=True).mean(axis=1)
         if not np.all(np.isfinite(audio)):
-            raise RecordingError(f"{self.file} contains NaN or infinite samples")
+            raise SampleError(f"{self.file} contains NaN or infinite samples")
         audio -= audio.mean()
         if np.max(np.abs(audio)) < SILENCE_PEAK:
-            raise RecordingError(f"{self.file} is silent, or its channels cancel in mono")
+            raise SampleError(f"{self.file} is silent, or its channels cancel in mono")
         return np.asarray(scipy.signal.resample_poly(audio, SAMPLE_RATE, sample_rate), np.float64)
 
 

@@ -46,7 +46,7 @@ SampleSet = Multisample | RecordedMultisample
 
 
 def find_duration_problems(sample_set: SampleSet, catalog_directory: Path) -> list[str]:
-    """Return the broken limits. Raises RecordingError for an unusable file."""
+    """Return the broken limits. Raises SampleError for an unusable file."""
     if isinstance(sample_set, Multisample):
         durations = [("sampleSeconds", seconds) for seconds in sample_set.list_durations()]
     else:
