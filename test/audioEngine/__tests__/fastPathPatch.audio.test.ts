@@ -64,6 +64,20 @@ test.each([0.375, 1.25, 3.5])('a loop at rate %d interpolates across its end', p
   expect(getLargestError(renderQuanta(context, 8).left, getExpected)).toBeLessThan(1e-6);
 });
 
+test.each([1, 0.5])('a loop at rate %d plays the frames before loopStart once', playbackRate => {
+  const loop = { loop: true, loopStart: 60 / SAMPLE_RATE, loopEnd: 80 / SAMPLE_RATE };
+  Object.assign(playRampBuffer(100, playbackRate), loop);
+  const { left } = renderQuanta(context, 2);
+  const samples = [0, 30, 79, 80, 100].map(position => left[position / playbackRate]);
+  expect(samples).toEqual([0, 0.3, 0.79, 0.6, 0.6].map(Math.fround));
+});
+
+test('a loop point in seconds lands on its frame', () => {
+  // In floating point, 27 / 48000 * 48000 is just below 27.
+  Object.assign(playRampBuffer(100, 1), { loop: true, loopEnd: 27 / SAMPLE_RATE });
+  expect(renderQuanta(context, 1).left.indexOf(0, 1)).toBe(27);
+});
+
 test('a buffer without a loop is silent after its end', () => {
   playRampBuffer(100, 0.5);
   const getExpected = (frame: number) => (frame < 200 ? frame / 200 : 0);
