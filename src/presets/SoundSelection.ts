@@ -183,7 +183,7 @@ export class SoundSelection {
     if (this.dependencies.presetStore.getState().status === 'loading') {
       return;
     }
-    const { selected } = this.store.getState();
+    const { selected, playing } = this.store.getState();
     const current = selected && this.findSound(selected.id);
     const availability = current && this.getAvailability(current);
     if (!current || (this.selectedAvailability === 'available' && availability !== 'available')) {
@@ -192,7 +192,10 @@ export class SoundSelection {
       void this.selectSound(current, this.draftSettings);
     } else if (isPreset(current) && isPreset(selected) && current !== selected) {
       if (areSettingsEqual(current, selected)) {
-        this.store.setState({ selected: current });
+        this.store.setState({
+          selected: current,
+          playing: playing?.id === current.id ? current : playing,
+        });
       } else {
         void this.selectSound(current);
       }

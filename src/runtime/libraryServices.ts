@@ -11,7 +11,7 @@ import type { SoundInventory } from '../presets/soundInventory';
 import { SoundLoader } from '../presets/SoundLoader';
 import { SoundSelection, storedSelectionSchema } from '../presets/SoundSelection';
 import { loadStoredState } from '../settings/storedState';
-import { DocumentCollection } from '../sync/DocumentCollection';
+import { DocumentCollection, type CollectionState } from '../sync/DocumentCollection';
 import type { AudioServices } from './audioServices';
 import type { CoreServices } from './coreServices';
 import type { ServiceGroup } from './ServiceGroup';
@@ -73,6 +73,14 @@ export async function createLibraryServices(
     }
   }
 
+  /** A preset from another phone can be based on a sound published after the last refresh. */
+  function refreshCatalogForUnknownSounds({ documents }: CollectionState<Preset>): void {
+    const { sounds } = catalog.store.getState();
+    if ([...documents.values()].some(preset => !sounds.has(preset.baseSoundId))) {
+      void catalog.refresh();
+    }
+  }
+
   let unsubscribers: (() => void)[] = [];
   return {
     services: {
@@ -93,6 +101,7 @@ export async function createLibraryServices(
       unsubscribers = [
         lifecycle.subscribe(refreshCatalogIfActive),
         network.subscribe(refreshCatalogIfActive),
+        presetCollection.store.subscribe(refreshCatalogForUnknownSounds),
       ];
     },
     dispose() {

@@ -16,10 +16,12 @@ export function SoundPickerScreen({
   route,
 }: RootScreenProps<'SoundPicker'>): ReactElement {
   const { slotTarget } = route.params;
-  const hasPresets = useStore(
-    useRuntime().presetCollection.store,
-    state => state.documents.size > 0,
+  const { presetCollection, setupCollection } = useRuntime();
+  const setupName = useStore(
+    setupCollection.store,
+    state => state.documents.get(slotTarget.setupId)?.name,
   );
+  const hasPresets = useStore(presetCollection.store, state => state.documents.size > 0);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>(
     hasPresets ? 'library' : 'browse',
   );
@@ -33,6 +35,7 @@ export function SoundPickerScreen({
             renderDrawing={size => <CurveImage curve={LOGO_CURVE} size={size} isMuted />}
             overline={`Slot ${slotTarget.slotIndex + 1}`}
             title="Choose a sound"
+            status={setupName}
             onBack={navigation.goBack}
           />
           <SectionTabs sections={SECTIONS} section={section} onChange={setSection} />

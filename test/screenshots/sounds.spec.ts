@@ -49,6 +49,9 @@ async function launchWithPresets(phone: Phone) {
   await phone.tapButton('Dark Pad');
 }
 
+// Each test captures several scenes, four times each.
+test.slow();
+
 test('browser', async ({ phone, page }) => {
   await phone.launch();
   await waitForCatalog(phone);
@@ -81,7 +84,7 @@ test('browser', async ({ phone, page }) => {
   await waitForCatalog(phone);
   await phone
     .getButton(/, locked$/)
-    .last()
+    .nth(1)
     .click();
   await captureScene(page, 'sounds-browse-offline-connected');
 });

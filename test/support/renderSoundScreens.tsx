@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import type { RootStackParamList } from '../../src/navigation/routes';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import { RuntimeContext } from '../../src/runtime/RuntimeContext';
+import { createStoreServices } from '../../src/runtime/storeServices';
 import { PackScreen } from '../../src/screens/PackScreen';
 import { SoundEditorScreen } from '../../src/screens/SoundEditorScreen';
 import { SoundPickerScreen } from '../../src/screens/SoundPickerScreen';
@@ -70,7 +71,8 @@ async function createRuntimeWithCatalog() {
   await setupCollection.load();
   const setupLibrary = new SetupLibrary({ ...library, setupCollection });
   const connection = { store: createStore(() => ({ status: 'disconnected' })) };
-  return { ...library, phone, setupCollection, setupLibrary, connection };
+  const store = await createStoreServices(library);
+  return { ...library, ...store.services, phone, setupCollection, setupLibrary, connection };
 }
 
 /** Renders the Sounds tab over the real library services, with "Test Pad", "Test Cello" (locked) and "Test Piano" (sampled). */

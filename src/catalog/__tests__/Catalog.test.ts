@@ -1,5 +1,10 @@
 import { buildPack, buildSound } from '../../../test/support/catalogBuilders';
-import { createTestPhone, flushTasks, getSound } from '../../../test/support/createTestLibrary';
+import {
+  createTestPhone,
+  DEFAULT_SETTINGS,
+  flushTasks,
+  getSound,
+} from '../../../test/support/createTestLibrary';
 import bundledCatalog from '../generated/bundledCatalog.json';
 import { getEngineParams } from '../getEngineParams';
 import { listSounds } from '../listSounds';
@@ -18,7 +23,7 @@ test('offers every bundled sound on an offline first launch', async () => {
 
   const { catalog } = await phone.launch();
 
-  const playableSounds = listSounds(catalog.store.getState().sounds).filter(getEngineParams);
+  const playableSounds = listSounds(catalog.store.getState()).filter(getEngineParams);
   expect(playableSounds).toHaveLength(bundledCatalog.sounds.length);
 });
 
@@ -142,8 +147,39 @@ test('does not list a withdrawn sound', async () => {
 
   await library.catalog.refresh();
 
-  const listedIds = listSounds(library.catalog.store.getState().sounds).map(sound => sound.id);
+  const listedIds = listSounds(library.catalog.store.getState()).map(sound => sound.id);
   expect(listedIds).not.toContain('test-sound');
+});
+
+test('lists by category, with free sounds before paid ones', () => {
+  const packs = [buildPack({ id: 'paid', free: false }), buildPack({ id: 'free' })];
+  const sounds = [
+    buildSound({ id: 'free-pad', packId: 'free', category: 'pads' }),
+    buildSound({ id: 'paid-piano', packId: 'paid', category: 'keys' }),
+    buildSound({ id: 'free-piano', packId: 'free', category: 'keys' }),
+  ];
+
+  const listedSounds = listSounds({
+    sounds: new Map(sounds.map(sound => [sound.id, sound])),
+    packs: new Map(packs.map(pack => [pack.id, pack])),
+  });
+
+  expect(listedSounds.map(sound => sound.id)).toEqual(['free-piano', 'paid-piano', 'free-pad']);
+});
+
+test('refreshes when sync delivers a preset based on an unknown sound', async () => {
+  const { phone, library } = await launchWithSound();
+  phone.server.publish({ sounds: [buildSound({ id: 'new-sound' })] });
+
+  await library.presetCollection.save({
+    ...DEFAULT_SETTINGS,
+    id: 'preset-1',
+    name: 'New',
+    baseSoundId: 'new-sound',
+  });
+  await flushTasks();
+
+  expect(getSound(library, 'new-sound')).toBeDefined();
 });
 
 test('keeps favourites after a restart', async () => {

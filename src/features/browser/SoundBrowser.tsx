@@ -53,7 +53,10 @@ export function SoundBrowser(): ReactElement {
     isFavoritesOnly ? state.favoriteIds : null,
   );
 
-  const items = useMemo(() => [...listSounds(sounds), ...sortPresets(presets)], [sounds, presets]);
+  const items = useMemo(
+    () => [...listSounds({ sounds, packs }), ...sortPresets(presets)],
+    [sounds, packs, presets],
+  );
   const matches = useMemo(
     () =>
       filterSounds({ sounds, packs }, items, {
@@ -98,9 +101,7 @@ export function SoundBrowser(): ReactElement {
         drawing={!isCompact && <CurveImage curve={LOGO_CURVE} size={EMPTY_DRAWING_SIZE} isMuted />}
         title={hasNoFavorites ? 'No favourites yet' : 'No sounds match'}
         message={
-          hasNoFavorites
-            ? 'Tap a sound, then the star beside its name.'
-            : 'Try fewer words, or another filter.'
+          hasNoFavorites ? 'Tap a sound, then its star.' : 'Try fewer words, or another filter.'
         }
         action={{ label: 'Show all sounds', onPress: () => setFilter(EMPTY_FILTER) }}
       />

@@ -74,7 +74,7 @@ export function ChartView({ chart, label }: ChartViewProps): ReactElement {
 const styles = StyleSheet.create({
   frame: {
     height: HEIGHT,
-    marginVertical: spacing.xs,
+    marginTop: spacing.sm,
     marginHorizontal: -INSET,
     overflow: 'hidden',
   },

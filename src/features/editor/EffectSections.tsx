@@ -27,6 +27,11 @@ const EFFECT_NAMES: Record<EffectType, string> = {
   compressor: 'Compressor',
 };
 
+/** A compressor works on the whole signal, so it starts fully wet. */
+function createEffect(type: EffectType): Effect {
+  return effectSchema.parse(type === 'compressor' ? { type, wet: 1 } : { type });
+}
+
 interface EffectSectionProps {
   effects: readonly Effect[];
   index: number;
@@ -123,7 +128,7 @@ export const EffectSections = memo(function EffectSectionsView({
                   leadingIcon="plus"
                   label={EFFECT_NAMES[type]}
                   aria-label={`Add ${EFFECT_NAMES[type]}`}
-                  onPress={() => changeEffects([...effects, effectSchema.parse({ type })])}
+                  onPress={() => changeEffects([...effects, createEffect(type)])}
                   style={styles.addAction}
                 />
               ))}

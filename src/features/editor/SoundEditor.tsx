@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { CatalogSound } from '../../catalog/catalogTypes';
 import {
   Banner,
@@ -16,8 +17,8 @@ import type { Preset } from '../../presets/preset';
 import { getUnavailableReason } from '../../presets/soundInventory';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EngineParams } from '../../synth/engineParams';
-import { layout, spacing, useIsCompactLayout } from '../../theme';
-import { getNameError, normalizeName } from '../../utilities/documentName';
+import { layout, spacing, useColors, useIsCompactLayout } from '../../theme';
+import { getNameError } from '../../utilities/documentName';
 import { AuditionKeyboard } from '../browser/AuditionKeyboard';
 import { useIsInstrumentConnected } from '../browser/useIsInstrumentConnected';
 import { useIsSystemKeyboardVisible } from '../browser/useIsSystemKeyboardVisible';
@@ -49,8 +50,9 @@ export function SoundEditor({
   original,
   slotTarget,
 }: EditorSource & { slotTarget?: SlotTarget }): ReactElement {
-  const { presetLibrary } = useRuntime();
+  const { presetLibrary, soundSelection } = useRuntime();
   const navigation = useNavigation();
+  const colors = useColors();
   const isCompact = useIsCompactLayout();
   const resolved = useResolvedSound(baseSound);
   const [initialName] = useState(() => original?.name ?? presetLibrary.suggestName(baseSound.name));
@@ -70,6 +72,8 @@ export function SoundEditor({
   const areKeysShown = keysPreference ?? !isInstrumentConnected;
   const isSystemKeyboardVisible = useIsSystemKeyboardVisible();
   const unavailableReason = getUnavailableReason(resolved);
+  const nameError = getNameError(draft.name);
+  const hasLoadFailed = useStore(soundSelection.store, state => state.status === 'failed');
   const savedStatus = original ? 'Saved' : 'New sound';
 
   const header = (
@@ -84,7 +88,7 @@ export function SoundEditor({
           />
         )}
         overline="Sound"
-        title={normalizeName(draft.name) || 'Untitled'}
+        title={initialName}
         status={draft.isEdited ? 'Edited' : savedStatus}
         onBack={navigation.goBack}
       />
@@ -108,7 +112,11 @@ export function SoundEditor({
   );
   const footer = (
     <>
-      {areKeysShown && !isSystemKeyboardVisible && <AuditionKeyboard />}
+      {areKeysShown && !isSystemKeyboardVisible && (
+        <View style={[styles.keys, { borderColor: colors.divider }]}>
+          <AuditionKeyboard />
+        </View>
+      )}
       <EditorFooter
         draft={draft}
         baseSoundId={baseSound.id}
@@ -137,6 +145,16 @@ export function SoundEditor({
             }}
           />
         )}
+        {hasLoadFailed && (
+          <Banner
+            title="This sound could not be loaded"
+            message="You can’t hear your edits until it is."
+            action={{
+              label: 'Try again',
+              onPress: () => soundSelection.selectSound(baseSound, settings),
+            }}
+          />
+        )}
         {tab === 'synth' && (
           <>
             <FormSection>
@@ -144,7 +162,8 @@ export function SoundEditor({
                 label="Name"
                 value={draft.name}
                 onChangeText={draft.setName}
-                error={getNameError(draft.name)}
+                error={nameError}
+                style={isCompact && !nameError && styles.compactNameInput}
                 selectTextOnFocus
                 autoCorrect={false}
                 returnKeyType="done"
@@ -171,6 +190,8 @@ export function SoundEditor({
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row-reverse', justifyContent: 'space-between', marginTop: -spacing.md },
   indentedTabs: { flexDirection: 'row', justifyContent: 'flex-start' },
+  keys: { marginBottom: spacing.sm, borderBottomWidth: layout.ruleWidth },
+  compactNameInput: { marginBottom: spacing.md },
   keysAction: { alignItems: 'flex-end' },
   keysActionInLabelColumn: {
     width: layout.labelColumnWidth,

@@ -18,10 +18,10 @@ export function useDownloadStatus(pack: SoundPack): DownloadStatus {
 }
 
 export function usePackSounds(packId: string): CatalogSound[] {
-  const sounds = useStore(useRuntime().inventory, state => state.sounds);
+  const { sounds, packs } = useStore(useRuntime().inventory);
   return useMemo(
-    () => listSounds(sounds).filter(sound => sound.packId === packId),
-    [sounds, packId],
+    () => listSounds({ sounds, packs }).filter(sound => sound.packId === packId),
+    [sounds, packs, packId],
   );
 }
 

@@ -232,6 +232,16 @@ describe('edits', () => {
     expect(midiRouter.sound?.engineParams.voiceMode).toBe('mono');
   });
 
+  test('shows the new name of a renamed preset', async () => {
+    const { soundSelection, presetLibrary, createPreset, getState } = await launchLibrary();
+    const preset = await createPreset();
+    await soundSelection.selectSound(preset);
+
+    await presetLibrary.renamePreset(preset.id, 'Darker');
+
+    expect(getState()).toMatchObject({ selected: { name: 'Darker' }, playing: { name: 'Darker' } });
+  });
+
   test('leaves a deleted preset for a playable sound', async () => {
     const { soundSelection, presetCollection, createPreset, getState } = await launchLibrary();
     const defaultSoundId = getState().playing?.id;
