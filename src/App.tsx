@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState, Page } from './components';
@@ -7,7 +7,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { Runtime } from './runtime/createRuntime';
 import { RuntimeContext } from './runtime/RuntimeContext';
 import type { RuntimeLoader } from './runtime/runtimeLoader';
-import { useThemeScheme } from './theme';
+import { ThemeProvider } from './theme';
 
 interface AppProps {
   loadRuntime: RuntimeLoader;
@@ -43,12 +43,14 @@ function AppContent({ loadRuntime }: AppProps): ReactElement {
 }
 
 export function App({ loadRuntime }: AppProps): ReactElement {
-  const isDark = useThemeScheme() === 'dark';
+  const isDark = useColorScheme() === 'dark';
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <AppContent loadRuntime={loadRuntime} />
+        <ThemeProvider scheme={isDark ? 'dark' : 'light'}>
+          <AppContent loadRuntime={loadRuntime} />
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

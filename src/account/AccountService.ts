@@ -26,6 +26,7 @@ export interface AccountDependencies {
 /** A failed request rejects with an `ApiError`, and leaves the session and local data unchanged. */
 export class AccountService {
   private nextRenewalTimeMs = 0;
+  private deletion: Promise<void> = Promise.resolve();
 
   constructor(private readonly dependencies: AccountDependencies) {}
 
@@ -59,11 +60,18 @@ export class AccountService {
     }
   }
 
-  async deleteAccount(): Promise<void> {
+  deleteAccount(): Promise<void> {
     const { api, session } = this.dependencies;
     const { ownerId } = session.store.getState();
-    await api.sendRequest({ method: 'DELETE', url: '/account' });
-    await session.end(transaction => deleteOwnerData(transaction, ownerId));
+    this.deletion = api
+      .sendRequest({ method: 'DELETE', url: '/account' })
+      .then(() => session.end(transaction => deleteOwnerData(transaction, ownerId)));
+    return this.deletion;
+  }
+
+  /** A deletion revokes the token before its response arrives, which looks like an expiry until then. */
+  waitForDeletion(): Promise<void> {
+    return this.deletion.catch(() => undefined);
   }
 
   /** Extends the token's life, at most once a day. A failure is retried by the next call. */

@@ -8,17 +8,18 @@ import type { RootStackParamList } from './routes';
 export function useSignInOnExpiry(
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>,
 ): void {
-  const { session, performanceGate } = useRuntime();
+  const { accountService, session, performanceGate } = useRuntime();
   useEffect(
     () =>
       session.store.subscribe(async (state, previousState) => {
         if (isSessionExpired(state) && previousState.token !== null) {
+          await accountService.waitForDeletion();
           await performanceGate.waitUntilIdle();
           if (isSessionExpired(session.store.getState()) && navigationRef.isReady()) {
             navigationRef.navigate('SignIn', { reason: 'expired' });
           }
         }
       }),
-    [session, performanceGate, navigationRef],
+    [accountService, session, performanceGate, navigationRef],
   );
 }

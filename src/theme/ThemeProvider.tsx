@@ -1,14 +1,10 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { COLORS, type Colors, type ColorScheme } from './colors';
 
-const ForcedSchemeContext = createContext<ColorScheme | null>(null);
+const SchemeContext = createContext<ColorScheme>('light');
 
-/** Returns the scheme of the nearest `ThemeProvider`, or the system's when there is none. */
 export function useThemeScheme(): ColorScheme {
-  const forcedScheme = useContext(ForcedSchemeContext);
-  const systemScheme = useColorScheme();
-  return forcedScheme ?? (systemScheme === 'dark' ? 'dark' : 'light');
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {
@@ -20,9 +16,9 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Forces `scheme` on its children, whatever the system setting. */
+/** The app's root passes the system's scheme, and Live Mode overrides it. */
 export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactElement {
-  return <ForcedSchemeContext value={scheme}>{children}</ForcedSchemeContext>;
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
 interface InvertedThemeProps {

@@ -18,6 +18,7 @@ export async function captureScene(page: Page, name: string, { includesLandscape
   for (const { width, height, insets } of phones) {
     await page.setViewportSize({ width, height });
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.waitForTimeout(SETTLE_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);

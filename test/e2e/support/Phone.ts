@@ -3,7 +3,7 @@ import type { PreviewPlatform } from '../../../dev/preview/createPreviewPlatform
 import { API_URL, PREVIEW_URL } from './addresses';
 
 export interface LaunchOptions {
-  /** Runs in the page before the app starts, so it can use nothing from the test's scope. */
+  /** An arrow function. It runs in the page before the app starts, outside the test's scope. */
   configurePlatform?: (platform: PreviewPlatform) => void | Promise<void>;
   /** Starts at onboarding. */
   isFirstLaunch?: boolean;
