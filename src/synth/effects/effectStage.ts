@@ -6,13 +6,8 @@ import { chorus } from './chorus';
 import { compressor } from './compressor';
 import { delay } from './delay';
 import { distortion } from './distortion';
-import {
-  FADE_SECONDS,
-  FADE_TIME_CONSTANT_SECONDS,
-  type EffectDefinition,
-  type EffectProcessor,
-} from './EffectProcessor';
-import { NodeGroup } from './NodeGroup';
+import { FADE_SECONDS, FADE_TIME_CONSTANT_SECONDS, type EffectDefinition } from './EffectProcessor';
+import type { NodeGroup } from './NodeGroup';
 import { reverb } from './reverb';
 
 const DEFINITIONS: Record<EffectType, EffectDefinition<Effect['params']>> = {
@@ -29,12 +24,6 @@ export interface EffectStage {
   readonly output: AudioNode;
   /** `effect` has this stage's type. */
   update(effect: Effect): void;
-}
-
-interface WetPath {
-  readonly nodes: NodeGroup;
-  readonly processor: EffectProcessor<Effect['params']>;
-  readonly level: SmoothedParam;
 }
 
 export function getEffectTailSeconds(effect: Effect): number {
@@ -59,58 +48,68 @@ export function createFader(
   return { node, level };
 }
 
-/** The wet path exists only while `wet` is above 0, so a dry effect costs two gain nodes. */
+/** At wet 0 the wet path is built but disconnected: it costs no render time and starts at once. */
 export function createEffectStage(
   nodes: NodeGroup,
   input: AudioNode,
   initialEffect: Effect,
   isInputSounding: boolean,
 ): EffectStage {
+  const definition = DEFINITIONS[initialEffect.type];
+  const initialGains = getMixGains(initialEffect);
   const output = nodes.createGain();
-  const dry = createFader(nodes, getMixGains(initialEffect).dry, false);
+  const dry = createFader(nodes, initialGains.dry, false);
   nodes.connectInput(input, dry.node);
   dry.node.connect(output);
-  let wetPath = initialEffect.wet > 0 ? createWetPath(initialEffect, isInputSounding) : null;
-  let cancelRemoval: (() => void) | null = null;
 
-  function createWetPath(effect: Effect, isFadingIn: boolean): WetPath {
-    const wetNodes = new NodeGroup(nodes.timing);
-    // Without this fade, a delay line would replay the abrupt start of its input as a click.
-    const send = createFader(wetNodes, 1, isFadingIn).node;
-    const processor = DEFINITIONS[effect.type].createProcessor(wetNodes, send, effect.params);
-    const { node, level } = createFader(wetNodes, getMixGains(effect).wet, isFadingIn);
-    processor.output.connect(node).connect(output);
-    wetNodes.connectInput(input, send);
-    return { nodes: wetNodes, processor, level };
+  // Without a fade at the send, a delay line would replay the abrupt start of its input as a click.
+  const send = createFader(nodes, initialEffect.wet > 0 ? 1 : 0, isInputSounding);
+  nodes.connectInput(input, send.node);
+  const processor = definition.createProcessor(nodes, send.node, initialEffect.params);
+  const wet = createFader(nodes, initialGains.wet, false);
+  processor.output.connect(wet.node);
+
+  let isWetPathConnected = false;
+  let cancelDisconnection: (() => void) | null = null;
+
+  function connectWetPath(): void {
+    cancelDisconnection?.();
+    cancelDisconnection = null;
+    if (!isWetPathConnected) {
+      wet.node.connect(output);
+      isWetPathConnected = true;
+    }
   }
 
-  function keepWetPath(): void {
-    cancelRemoval?.();
-    cancelRemoval = null;
+  /** A path that stopped rendering before its tail had ended would resume that tail later. */
+  function disconnectWetPathAfterTail(params: Effect['params']): void {
+    cancelDisconnection?.();
+    const delaySeconds = FADE_SECONDS + definition.getTailSeconds(params);
+    cancelDisconnection = setAudioTimeout(nodes.timing, delaySeconds, () => {
+      wet.node.disconnect(output);
+      isWetPathConnected = false;
+    });
   }
 
-  function removeWetPath(): void {
-    keepWetPath();
-    wetPath?.nodes.dispose();
-    wetPath = null;
+  if (initialEffect.wet > 0) {
+    connectWetPath();
   }
-
-  nodes.addCleanup(removeWetPath);
+  nodes.addCleanup(() => cancelDisconnection?.());
 
   return {
     type: initialEffect.type,
     output,
     update(effect) {
       if (effect.wet > 0) {
-        keepWetPath();
-        wetPath ??= createWetPath(effect, true);
-      } else if (wetPath) {
-        cancelRemoval ??= setAudioTimeout(nodes.timing, FADE_SECONDS, removeWetPath);
+        connectWetPath();
+      } else if (isWetPathConnected) {
+        disconnectWetPathAfterTail(effect.params);
       }
       const gains = getMixGains(effect);
       dry.level.setTarget(gains.dry, FADE_TIME_CONSTANT_SECONDS);
-      wetPath?.level.setTarget(gains.wet, FADE_TIME_CONSTANT_SECONDS);
-      wetPath?.processor.update(effect.params);
+      wet.level.setTarget(gains.wet, FADE_TIME_CONSTANT_SECONDS);
+      send.level.setTarget(effect.wet > 0 ? 1 : 0, FADE_TIME_CONSTANT_SECONDS);
+      processor.update(effect.params);
     },
   };
 }

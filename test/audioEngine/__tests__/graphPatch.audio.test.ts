@@ -108,6 +108,10 @@ test('2,000 nodes can be created and set between two quanta', () => {
   expect(runScript('createManyNodes')).toMatchObject({ status: 0, stdout: '0.25\n' });
 });
 
+test('a context closes after 4,000 sources are collected at once', () => {
+  expect(runScript('collectManySources')).toMatchObject({ status: 0, stdout: 'closed\n' });
+});
+
 test.each(['delay', 'source'])('a %s that is no longer rendered is freed', nodeType => {
   const { stdout } = runScript('measureRetainedMemory', { NODE_TYPE: nodeType });
   expect(parseFloat(stdout)).toBeLessThan(0.5);

@@ -94,6 +94,16 @@ test('keeps the last of 20,000 values that arrive between two quanta', async () 
   expect(getPeak(sliceAudio(render(0.4), 0.3).left)).toBeCloseTo(0.01 * 10 ** (12 / 20), 4);
 });
 
+test('does not resume an old tail when wet rises from 0', async () => {
+  const { playSine, render, update } = await createTestChain([{ type: 'reverb', wet: 1 }]);
+  playSine().stop(0.5);
+  render(0.5);
+  update([{ type: 'reverb', wet: 0 }]);
+  render(4);
+  update([{ type: 'reverb', wet: 1 }]);
+  expect(getPeak(render(0.5).left)).toBeLessThan(1e-4);
+});
+
 test('ends on the last of many changes of order', async () => {
   const { playSine, render, update } = await createTestChain([]);
   playSine({ amplitude: 0.25 });
