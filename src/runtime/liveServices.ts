@@ -33,7 +33,9 @@ export async function createLiveServices(
 
   return {
     services: { setupCollection, setupLibrary, liveSession, midiLearn },
-    start: () => void setupCollection.load(),
+    start() {
+      void setupCollection.load();
+    },
     dispose() {
       midiLearn.dispose();
       liveSession.dispose();

@@ -82,6 +82,10 @@ test('setup editor', async ({ phone, page }) => {
   await captureScene(page, 'setup-editor-full');
   await phone.getText('A setup holds up to').scrollIntoViewIfNeeded();
   await captureScene(page, 'setup-editor-full-end');
+  await phone.tapButton('Live');
+  await seedSetup(phone, 'Borrowed sounds', [FULL_SLOTS[10], null]);
+  await openSetupEditor(phone, 'Borrowed sounds');
+  await captureScene(page, 'setup-editor-unplayable');
 });
 
 test('live mode', async ({ phone, page }) => {

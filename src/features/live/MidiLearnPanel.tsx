@@ -50,7 +50,7 @@ function BindingRow({ deviceId, target }: BindingRowProps): ReactElement {
               <IconButton
                 icon="close"
                 label={`Clear ${label}`}
-                onPress={() => void midiLearn.removeBinding(binding)}
+                onPress={() => midiLearn.removeBinding(binding)}
               />
             )}
             <TextAction

@@ -80,7 +80,7 @@ function TitleBar({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
           variant="stageLabel"
           label="Restart"
           isUnderlined
-          onPress={() => void audioEngine.start()}
+          onPress={() => audioEngine.start()}
         />
       </>
     );

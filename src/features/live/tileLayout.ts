@@ -47,17 +47,24 @@ export interface TileMetrics {
 
 export const TILE_LINE_HEIGHT_RATIO = 1.15;
 const MIN_FONT_SIZE = 13;
+/** A tile at least this wide sets its name in one larger line. */
+const MIN_SINGLE_LINE_WIDTH = 120;
+const MIN_SINGLE_LINE_ASPECT_RATIO = 1.6;
 const MIN_DRAWING_SIZE = 22;
 const MAX_DRAWING_SIZE = 160;
 
 export function computeTileMetrics({ width, height }: TileSize): TileMetrics {
   const scale = Math.min(width, height * PREFERRED_ASPECT_RATIO);
-  const padding = Math.round(clamp(scale * 0.07, 3, 20));
-  const nameFontSize = Math.round(clamp(Math.min(width * 0.18, height * 0.165), MIN_FONT_SIZE, 34));
-  const numberFontSize = Math.round(clamp(scale * 0.21, MIN_FONT_SIZE, 44));
+  const padding = Math.floor(clamp(scale * 0.07, 3, 20));
+  const isWide = width >= height * MIN_SINGLE_LINE_ASPECT_RATIO && width >= MIN_SINGLE_LINE_WIDTH;
+  const fittingFontSize = isWide
+    ? Math.min(width * 0.135, height * 0.25)
+    : Math.min(width * 0.18, height * 0.165);
+  const nameFontSize = Math.round(clamp(fittingFontSize, MIN_FONT_SIZE, 34));
+  const numberFontSize = Math.round(clamp(scale * 0.2, nameFontSize, 44));
   const contentHeight = height - 2 * padding - 2;
   const nameLineHeight = nameFontSize * TILE_LINE_HEIGHT_RATIO;
-  const nameLineCount = contentHeight >= numberFontSize + 2 * nameLineHeight ? 2 : 1;
+  const nameLineCount = !isWide && contentHeight >= numberFontSize + 2 * nameLineHeight ? 2 : 1;
   const drawingSize = Math.floor(
     Math.min(
       MAX_DRAWING_SIZE,

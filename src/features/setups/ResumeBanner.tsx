@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -18,6 +18,14 @@ export function ResumeBanner({ onResume }: ResumeBannerProps): ReactElement | nu
     setupCollection.store,
     state => resumePoint && state.documents.get(resumePoint.setupId),
   );
+  const isLoaded = useStore(setupCollection.store, state => state.status === 'ready');
+  const isSetupGone = isLoaded && resumePoint !== null && !setup;
+  useEffect(() => {
+    if (isSetupGone) {
+      liveSession.discardResumePoint();
+    }
+  }, [isSetupGone, liveSession]);
+
   if (!resumePoint || !setup) {
     return null;
   }

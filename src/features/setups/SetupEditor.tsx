@@ -7,7 +7,7 @@ import { useIsCompactLayout } from '../../theme';
 import { CurveImage, LOGO_CURVE } from '../soundDrawing';
 import { SlotList } from './SlotList';
 import { SlotMap } from './SlotMap';
-import { useSetupPresets } from './useSetupPresets';
+import { UNPLAYABLE_SETUP_MESSAGE, useIsSetupPlayable, useSetupPresets } from './useSetupPresets';
 
 interface SetupEditorProps {
   setupId: string;
@@ -27,6 +27,7 @@ export function SetupEditor({
   const isLoading = useStore(setupCollection.store, state => state.status === 'loading');
   const setup = useStore(setupCollection.store, state => state.documents.get(setupId));
   const filledSlots = useSetupPresets(setup).map(Boolean);
+  const isPlayable = useIsSetupPlayable(setup);
   const [isRenaming, setIsRenaming] = useState(false);
 
   if (!setup) {
@@ -62,10 +63,11 @@ export function SetupEditor({
       }
       footer={
         <PageFooter
+          message={hasSlots && !isPlayable ? UNPLAYABLE_SETUP_MESSAGE : null}
           primaryAction={{
             label: 'Play live',
             onPress: onPlay,
-            isDisabled: !filledSlots.includes(true),
+            isDisabled: !isPlayable,
           }}
           secondaryAction={{ label: 'Rename', onPress: () => setIsRenaming(true) }}
         />

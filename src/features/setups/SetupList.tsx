@@ -19,7 +19,7 @@ import { SaveFailureDialog } from './SaveFailureDialog';
 import { SetupRow } from './SetupRow';
 import { SlotMap } from './SlotMap';
 import { useSetupMenu } from './useSetupMenu';
-import { useSetupPresets } from './useSetupPresets';
+import { useIsSetupPlayable } from './useSetupPresets';
 
 interface SetupListProps {
   onEdit: (setupId: string) => void;
@@ -38,7 +38,7 @@ function SetupListPlaceholder({ onCreate }: { onCreate: () => void }): ReactElem
       <EmptyState
         title="Your setups could not be read"
         message="Nothing has been deleted."
-        action={{ label: 'Try again', onPress: () => void setupCollection.load() }}
+        action={{ label: 'Try again', onPress: () => setupCollection.load() }}
       />
     );
   }
@@ -61,7 +61,7 @@ export function SetupList({ onEdit, onPlay }: SetupListProps): ReactElement {
   const { showMenu, dialog } = useSetupMenu({ onPlay, onFailure: () => setHasSaveFailed(true) });
   const setups = useMemo(() => sortSetups(documents), [documents]);
   const lastSetup = lastSetupId === null ? undefined : documents.get(lastSetupId);
-  const isLastSetupFilled = useSetupPresets(lastSetup).some(Boolean);
+  const isLastSetupPlayable = useIsSetupPlayable(lastSetup);
   const openSetup = useCallback((setup: LiveSetup) => onEdit(setup.id), [onEdit]);
 
   async function createSetup(name: string): Promise<void> {
@@ -72,7 +72,7 @@ export function SetupList({ onEdit, onPlay }: SetupListProps): ReactElement {
 
   const createAction = { label: 'New setup', onPress: () => setIsNaming(true) };
   const footer =
-    lastSetup && isLastSetupFilled ? (
+    lastSetup && isLastSetupPlayable ? (
       <PageFooter
         primaryAction={{ label: 'Play last setup', onPress: () => onPlay(lastSetup.id) }}
         secondaryAction={createAction}

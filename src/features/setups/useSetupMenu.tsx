@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ActionMenu, ConfirmDialog, NameDialog } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { LiveSetup } from '../../setups/liveSetup';
+import { UNPLAYABLE_SETUP_MESSAGE, useIsSetupPlayable } from './useSetupPresets';
 
 type MenuStep = 'closed' | 'menu' | 'rename' | 'delete';
 
@@ -19,7 +20,8 @@ interface SetupMenu {
 export function useSetupMenu({ onPlay, onFailure }: SetupMenuOptions): SetupMenu {
   const { setupLibrary } = useRuntime();
   const [step, setStep] = useState<MenuStep>('closed');
-  const [setup, setSetup] = useState<LiveSetup | null>(null);
+  const [setup, setSetup] = useState<LiveSetup>();
+  const isPlayable = useIsSetupPlayable(setup);
   const close = (): void => setStep('closed');
 
   const showMenu = useCallback((selectedSetup: LiveSetup) => {
@@ -28,7 +30,7 @@ export function useSetupMenu({ onPlay, onFailure }: SetupMenuOptions): SetupMenu
   }, []);
 
   function renderDialog(): ReactElement | null {
-    if (setup === null || step === 'closed') {
+    if (!setup || step === 'closed') {
       return null;
     }
     if (step === 'rename') {
@@ -55,12 +57,13 @@ export function useSetupMenu({ onPlay, onFailure }: SetupMenuOptions): SetupMenu
     return (
       <ActionMenu
         title={setup.name}
+        message={isPlayable ? undefined : UNPLAYABLE_SETUP_MESSAGE}
         onClose={close}
         actions={[
           {
             label: 'Play live',
             onPress: () => onPlay(setup.id),
-            isDisabled: setup.slots.every(slot => slot.presetId === null),
+            isDisabled: !isPlayable,
           },
           { label: 'Rename', onPress: () => setStep('rename') },
           {

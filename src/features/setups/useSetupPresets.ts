@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Preset } from '../../presets/preset';
+import { resolveSound } from '../../presets/soundInventory';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getSlotPreset, type LiveSetup } from '../../setups/liveSetup';
 
@@ -12,3 +13,13 @@ export function useSetupPresets(setup: LiveSetup | undefined): (Preset | undefin
     useShallow(({ documents }) => setup?.slots.map(slot => getSlotPreset(slot, documents)) ?? []),
   );
 }
+
+/** Returns true if at least one slot holds a sound that this phone can play. */
+export function useIsSetupPlayable(setup: LiveSetup | undefined): boolean {
+  const presets = useSetupPresets(setup);
+  return useStore(useRuntime().inventory, inventory =>
+    presets.some(preset => preset && resolveSound(inventory, preset).availability === 'available'),
+  );
+}
+
+export const UNPLAYABLE_SETUP_MESSAGE = 'No sound in this setup can be played.';

@@ -10,7 +10,6 @@ import {
   OUTLINE_STROKE_WIDTH,
 } from './curvePaths';
 
-/** About 15 MB of PNG data at grid size. */
 const MAX_CACHED_IMAGE_COUNT = 400;
 /** Traces closer than this many points merge into grey. */
 const MIN_SIZE_PER_TRACE = 9;
@@ -64,17 +63,20 @@ async function loadImage({ curve, size }: ImageRequest): Promise<ImageURISource>
 
 async function processRequests(): Promise<void> {
   isProcessing = true;
-  try {
-    for (const request of pendingRequests) {
+  for (const request of pendingRequests) {
+    try {
       const source = await loadImage(request);
-      if (pendingRequests.delete(request)) {
+      if (pendingRequests.has(request)) {
         request.onLoad(source);
-        await yieldToEventLoop();
       }
+    } catch (error) {
+      // The drawing is decorative, so its cell stays usable without it.
+      console.warn(`Rasterising a curve of size ${request.size} failed`, error);
     }
-  } finally {
-    isProcessing = false;
+    pendingRequests.delete(request);
+    await yieldToEventLoop();
   }
+  isProcessing = false;
 }
 
 /**

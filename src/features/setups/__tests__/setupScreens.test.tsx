@@ -117,3 +117,23 @@ test('says so when the open setup is deleted elsewhere', async () => {
 
   expect(screen.getByText('This setup is no longer here')).toBeOnTheScreen();
 });
+
+test('discards the resume point of a setup that no longer exists', async () => {
+  const setup = await app.createSetup(['A']);
+  await app.liveSession.open(setup);
+  await app.setupLibrary.deleteSetup(setup.id);
+  const restartedApp = await createLiveFixture(app.platform);
+
+  await renderLiveScreens(restartedApp);
+
+  expect(restartedApp.liveSession.resumeStore.getState().resumePoint).toBeNull();
+});
+
+test('disables Play live, and says why, when no sound is available', async () => {
+  await openEditor(['A']);
+
+  await act(() => app.createPreset('A', 'not-in-catalog'));
+
+  expect(screen.getByRole('button', { name: 'Play live' })).toBeDisabled();
+  expect(screen.getByRole('alert')).toHaveTextContent('No sound in this setup can be played.');
+});
