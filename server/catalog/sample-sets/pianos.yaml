@@ -84,6 +84,7 @@ sampleSets:
     loopSeconds: *piano-loops
     model:
       <<: *upright
+      inharmonicity: { 21: 0.0005, 45: 0.00018, 60: 0.0003, 84: 0.0013, 108: 0.008 }
       excitationCutoffHz: 4200
       spectralSlope: 0.6
       highDecaySeconds: 3
@@ -100,7 +101,7 @@ sampleSets:
     loopSeconds: *piano-loops
     model:
       type: string
-      inharmonicity: { 21: 0.0008, 48: 0.0003, 60: 0.0004, 108: 0.014 }
+      inharmonicity: { 21: 0.0008, 48: 0.0003, 60: 0.0003, 84: 0.0012, 108: 0.008 }
       excitationPosition: 0.14
       excitationCutoffHz: { 21: 1400, 60: 2100, 108: 3200 }
       brightness: [0.4, 1.6]
