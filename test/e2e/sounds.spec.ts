@@ -23,7 +23,7 @@ async function openEditorForSine(phone: Phone) {
   await phone.tapButton('Add to library');
 }
 
-test('acceptance 1: a fresh install has an empty library', async ({ phone }) => {
+test('a fresh install has an empty library', async ({ phone }) => {
   await phone.launch();
 
   await openSoundsSection(phone, 'My Library');

@@ -6,7 +6,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { layout, spacing, useColors } from '../../theme';
 
 const MESSAGES = {
-  offline: "You're offline. The sounds on this phone still play.",
+  offline: "You're offline. Your sounds still play.",
   failed: 'New sounds could not be loaded.',
 };
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '../../components';
 import { isPreset, type Availability, type SoundOrPreset } from '../../presets/soundInventory';
-import { InvertedTheme, spacing, useColors } from '../../theme';
+import { InvertedTheme, spacing, useColors, useIsCompactLayout } from '../../theme';
 import { ResolvedDrawing } from './ResolvedDrawing';
 import { useIsFavorite } from './useIsFavorite';
 import { useResolvedSound } from './useResolvedSound';
@@ -27,6 +27,7 @@ export const SoundTile = memo(function SoundTileView({
   drawingSize,
 }: SoundTileProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const resolved = useResolvedSound(item);
   const { isSelected, isPlayable, onPress } = useSoundPress(item, resolved);
   const isFavorite = useIsFavorite(item.id);
@@ -54,7 +55,7 @@ export const SoundTile = memo(function SoundTileView({
             variant="tileTitle"
             tone={isPlayable ? 'primary' : 'secondary'}
             numberOfLines={note ? 1 : 2}
-            style={styles.name}
+            style={[styles.name, isCompact && styles.compactName]}
           >
             {item.name}
           </AppText>
@@ -83,6 +84,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', paddingTop: spacing.sm },
   text: { alignSelf: 'stretch', minHeight: 48, justifyContent: 'center', padding: spacing.xs },
   name: { textAlign: 'center' },
+  // Keeps a word such as "Harpsichord" on one line of a narrow tile.
+  compactName: { fontSize: 14, lineHeight: 18 },
   badge: { position: 'absolute', top: spacing.xs },
   leftBadge: { left: spacing.xs },
   rightBadge: { right: spacing.xs },

@@ -164,7 +164,6 @@ export function SoundEditor({
                 onChangeText={draft.setName}
                 error={nameError}
                 style={isCompact && !nameError && styles.compactNameInput}
-                selectTextOnFocus
                 autoCorrect={false}
                 returnKeyType="done"
               />
