@@ -32,3 +32,8 @@ packs:
     name: Wood and Wire
     description: Acoustic and electric guitars, basses, and plucked strings from around the world.
     productId: app.versine.mobile.pack.wood_and_wire
+
+  - id: patch-cables
+    name: Patch Cables
+    description: Leads, sequences, drones and a drum kit from the modular synthesiser. Nothing to download.
+    productId: app.versine.mobile.pack.patch_cables
