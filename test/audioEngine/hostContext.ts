@@ -6,6 +6,8 @@ import { RENDER_QUANTUM_FRAMES } from '../../src/audio/renderQuantum';
 import { loadHost } from './loadHost';
 
 export const DEFAULT_SAMPLE_RATE = 48000;
+/** The patched engine looks for collected nodes once in this many quanta. */
+export const SWEEP_INTERVAL_QUANTA = 16;
 
 export interface RenderedAudio {
   readonly left: Float32Array;

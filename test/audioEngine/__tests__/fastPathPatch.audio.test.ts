@@ -50,6 +50,14 @@ test('a linear ramp follows its line, then holds', () => {
   expect(getLargestError(renderQuanta(context, 8).left, getExpected)).toBeLessThan(1e-6);
 });
 
+test('an event is refused during a value curve, until the curve is cancelled', () => {
+  const { gain } = context.createGain();
+  gain.setValueCurveAtTime(Float32Array.of(0, 1), 1, 1);
+  expect(() => gain.setValueAtTime(0, 1.5)).toThrow('conflicts with an existing curve');
+  gain.cancelScheduledValues(0);
+  expect(() => gain.setValueAtTime(0, 1.5)).not.toThrow();
+});
+
 test('a decay to 0 arrives exactly, without denormals', () => {
   playConstant(context, context.destination, 0.5).offset.setTargetAtTime(0, 0, 0.01);
   expect(renderSeconds(context, 0.3).left.at(-1)).toBe(0);

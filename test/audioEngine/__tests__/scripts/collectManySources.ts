@@ -1,13 +1,18 @@
 // Frees more sources in one quantum than the destructor thread's queue holds, then closes.
-import { collectGarbage, createHostContext, renderQuanta } from '../../hostContext';
+import {
+  SWEEP_INTERVAL_QUANTA,
+  collectGarbage,
+  createHostContext,
+  renderQuanta,
+} from '../../hostContext';
 
 async function main() {
   const context = createHostContext();
   await context.resume();
   Array.from({ length: 4000 }, () => context.createConstantSource());
-  renderQuanta(context, 1);
+  renderQuanta(context, SWEEP_INTERVAL_QUANTA);
   await collectGarbage();
-  renderQuanta(context, 2);
+  renderQuanta(context, SWEEP_INTERVAL_QUANTA);
   await context.close();
   console.log(context.state);
 }

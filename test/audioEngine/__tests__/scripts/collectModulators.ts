@@ -1,6 +1,11 @@
 // Prints the output of a gain of 0.5 on an input of 0.5, after its modulators have been collected.
 import { setTimeout } from 'node:timers/promises';
-import { collectGarbage, createHostContext, renderQuanta } from '../../hostContext';
+import {
+  SWEEP_INTERVAL_QUANTA,
+  collectGarbage,
+  createHostContext,
+  renderQuanta,
+} from '../../hostContext';
 import { playConstant } from '../../testSignals';
 
 async function main() {
@@ -12,9 +17,9 @@ async function main() {
   playConstant(context, carrier, 0.5);
   for (let round = 0; round < 10; round++) {
     Array.from({ length: 20 }, () => context.createGain().connect(carrier.gain));
-    renderQuanta(context, 2);
+    renderQuanta(context, SWEEP_INTERVAL_QUANTA);
     await collectGarbage();
-    renderQuanta(context, 2);
+    renderQuanta(context, SWEEP_INTERVAL_QUANTA);
     // The engine frees nodes on another thread.
     await setTimeout(10);
   }

@@ -1,6 +1,11 @@
 // Discards large nodes that are never rendered, and prints the fraction of their memory that stays.
 import { setTimeout } from 'node:timers/promises';
-import { collectGarbage, createHostContext, renderQuanta } from '../../hostContext';
+import {
+  SWEEP_INTERVAL_QUANTA,
+  collectGarbage,
+  createHostContext,
+  renderQuanta,
+} from '../../hostContext';
 
 const NODE_COUNT = 20;
 const NODE_SECONDS = 30;
@@ -24,9 +29,9 @@ async function main() {
   const initialBytes = process.memoryUsage.rss();
   for (let index = 0; index < NODE_COUNT; index++) {
     discardNode();
-    renderQuanta(context, 1);
+    renderQuanta(context, SWEEP_INTERVAL_QUANTA);
     await collectGarbage();
-    renderQuanta(context, 1);
+    renderQuanta(context, SWEEP_INTERVAL_QUANTA);
     // The engine frees nodes on another thread.
     await setTimeout(10);
   }
