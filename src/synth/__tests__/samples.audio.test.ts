@@ -1,4 +1,4 @@
-import { getLargestStep, sliceAudio } from '../../../test/audioEngine/analysis';
+import { findOnsetFrame, getLargestStep, sliceAudio } from '../../../test/audioEngine/analysis';
 import {
   buildSound,
   createHarnessFactory,
@@ -57,6 +57,17 @@ test.each([44100, 48000])('sustains a loop without a click at %i Hz', async samp
   expect(getLargestStep(audio.left)).toBeLessThan(
     (1.02 * VOICE_LEVEL * 2 * Math.PI * 440) / sampleRate,
   );
+});
+
+test('plays the start of a sample before its loop', async () => {
+  const harness = await createHarness();
+  const zone = buildZone(harness.engine, 440);
+  zone.buffer.copyToChannel(new Float32Array(zone.buffer.length / 2), 0);
+  harness.router.selectSound(buildSound(SAMPLED_SOUND, [zone]));
+
+  harness.send(createNoteOn(69, 100));
+
+  expect(findOnsetFrame(harness.render(0.2).left)).toBeCloseTo(0.1 * 48000, -1);
 });
 
 test('ends a sample without a loop', async () => {

@@ -14,9 +14,6 @@ import type { SynthEnvironment } from '../SynthEnvironment';
 import { CENTS_PER_OCTAVE } from '../tracking';
 import { VoiceFilter } from './VoiceFilter';
 
-/** The engine truncates a loop point to a frame, so a rounding error must not put it below one. */
-const LOOP_POINT_MARGIN_FRAMES = 0.001;
-
 /** A parameter in cents that follows the voice's bends and glides. */
 export interface PitchTarget {
   readonly param: AudioParam;
@@ -132,8 +129,8 @@ export class VoiceGraph {
     const node = this.addBufferSource(buffer, destination);
     if (loop !== null) {
       node.loop = true;
-      node.loopStart = this.alignToFrame(loop.startSeconds);
-      node.loopEnd = this.alignToFrame(loop.endSeconds);
+      node.loopStart = loop.startSeconds;
+      node.loopEnd = loop.endSeconds;
     }
     this.followPitch(node.detune, cents);
     node.start(this.time);
@@ -154,10 +151,5 @@ export class VoiceGraph {
     node.connect(destination);
     this.sources.push(node);
     return node;
-  }
-
-  private alignToFrame(seconds: number): number {
-    const { sampleRate } = this.environment.context;
-    return (Math.round(seconds * sampleRate) + LOOP_POINT_MARGIN_FRAMES) / sampleRate;
   }
 }
