@@ -63,6 +63,12 @@ async function createRuntimeWithCatalog() {
     ],
   });
   const library = await phone.launch();
+  // Without layout the grid is not virtualised, so each bundled sound would render in every test.
+  const testSounds = [...library.catalog.store.getState().sounds].filter(([id]) =>
+    id.startsWith('test-'),
+  );
+  library.catalog.store.setState({ sounds: new Map(testSounds) });
+  await flushTasks();
   const setupCollection = new DocumentCollection({
     ...library,
     tableName: 'setups',
