@@ -88,6 +88,13 @@ export class NodeGroup {
     return node;
   }
 
+  createHighpass(cutoffHz: number): BiquadFilterNode {
+    const node = this.createLowpass();
+    node.type = 'highpass';
+    node.frequency.value = cutoffHz;
+    return node;
+  }
+
   createPanner(pan: number): StereoPannerNode {
     const node = this.addNode(this.timing.context.createStereoPanner());
     node.pan.value = pan;

@@ -6,7 +6,10 @@ const CLIP_INPUT_RANGE = 8;
 const MAX_DRIVE_GAIN = 100;
 /** An input of this amplitude, about two voices, has the same output peak at any drive. */
 const REFERENCE_AMPLITUDE = 0.2;
-const TAIL_SECONDS = 0.01;
+/** Clipping an asymmetric wave leaves a DC offset, which a high-pass below the bass removes. */
+const DC_BLOCKER_HZ = 10;
+/** The settling time of that high-pass. */
+const TAIL_SECONDS = 0.2;
 
 function getDriveGain(drive: number): number {
   return MAX_DRIVE_GAIN ** drive;
@@ -41,6 +44,7 @@ export const distortion: EffectDefinition<EffectParams<'distortion'>> = {
       .connect(driveGain)
       .connect(nodes.createShaper(CLIP_CURVE))
       .connect(makeupGain)
+      .connect(nodes.createHighpass(DC_BLOCKER_HZ))
       .connect(toneFilter);
 
     return {

@@ -161,6 +161,19 @@ describe('distortion', () => {
     expect(await measureThirdHarmonicDb({ drive: 1 })).toBeGreaterThan(-10);
   });
 
+  test('leaves no DC offset when it clips an asymmetric wave', async () => {
+    const { playSine, render } = await createTestChain([
+      { type: 'distortion', wet: 1, params: { drive: 1 } },
+    ]);
+    // A detuned octave drifts through every phase, and so through both directions of asymmetry.
+    playSine({ frequencyHz: 400, amplitude: 0.1 });
+    playSine({ frequencyHz: 800.25, amplitude: 0.1 });
+    render(0.8);
+    const { left } = render(0.4);
+    const mean = left.reduce((sum, sample) => sum + sample) / left.length;
+    expect(Math.abs(mean)).toBeLessThan(0.001);
+  });
+
   test('loses harmonics with a low tone', async () => {
     expect(await measureThirdHarmonicDb({ drive: 1, toneHz: 500 })).toBeLessThan(-22);
   });
