@@ -8,18 +8,29 @@ sounds:
     tags: [electric-piano, piano, tines, soul]
     sources:
       - type: fm
-        index: 2.3
-        indexEnvelope: { decaySeconds: 3.5, sustainLevel: 0.22 }
+        index: 2.6
+        indexEnvelope: { decaySeconds: 3.5, sustainLevel: 0.25 }
         velocityToIndex: 0.8
-        keyToIndex: 0.55
-      - { type: wave, shape: sine, level: 0.45, envelope: { decaySeconds: 9, sustainLevel: 0.2 } }
+        keyToIndex: 0.5
+      - type: harmonics
+        amplitudes: [1, 0.25, 0.2, 0.22, 0.16, 0.12, 0.07, 0.05, 0.03, 0.02]
+        level: 0.55
+        velocityToLevel: 0.5
+        envelope: { decaySeconds: 4, sustainLevel: 0.1 }
       - type: wave
         shape: sine
         semitones: 33.93
-        level: 0.2
-        velocityToLevel: 0.5
+        level: 0.22
+        velocityToLevel: 0.4
         keyToLevelDb: -4
-        envelope: { decaySeconds: 0.45 }
+        envelope: { decaySeconds: 0.6 }
+      - type: wave
+        shape: sine
+        semitones: 51.78
+        level: 0.06
+        velocityToLevel: 0.5
+        keyToLevelDb: -6
+        envelope: { decaySeconds: 0.22 }
     envelope: { attackSeconds: 0.002, decaySeconds: 13, sustainLevel: 0, releaseSeconds: 0.22 }
     modulation:
       keyToDecay: 0.45
@@ -27,7 +38,7 @@ sounds:
       velocityToLevel: 0.65
       lfo: { rateHz: 3.6, panDepth: 0.22 }
     effects: [{ type: reverb, wet: 0.14, params: { decaySeconds: 1.6 } }]
-    level: 0.71
+    level: 0.72
 
   - id: glass-keys
     name: Glass Keys
@@ -160,12 +171,42 @@ sounds:
     tags: [piano, electric-grand, pop]
     sources:
       - type: harmonics
-        amplitudes: [0.5, 1, 0.75, 0.5, 0.55, 0.3, 0.32, 0.1, 0.18, 0.1, 0.08, 0.06, 0.04, 0.03]
-        unison: { voiceCount: 2, detuneCents: 2 }
+        amplitudes:
+          [
+            0.5,
+            1,
+            0.75,
+            0.5,
+            0.55,
+            0.3,
+            0.32,
+            0.1,
+            0.18,
+            0.1,
+            0.08,
+            0.06,
+            0.09,
+            0.06,
+            0.04,
+            0.019,
+            0.03,
+            0.04,
+            0.04,
+            0.04,
+            0.03,
+            0.024,
+            0.015,
+            0.007,
+            0.012,
+            0.015,
+            0.016,
+            0.015,
+          ]
       - type: fm
         ratio: 5
         index: 1.6
         level: 0.35
+        cents: 2
         envelope: { decaySeconds: 0.9 }
         velocityToLevel: 0.4
     envelope: { attackSeconds: 0.002, decaySeconds: 8, sustainLevel: 0, releaseSeconds: 0.18 }
@@ -178,7 +219,7 @@ sounds:
     effects:
       - { type: chorus, wet: 0.3, params: { rateHz: 0.9, depth: 0.35 } }
       - { type: reverb, wet: 0.12, params: { decaySeconds: 1.4 } }
-    level: 0.71
+    level: 0.73
 
   - id: hollow-body-keys
     name: Hollow Body Keys

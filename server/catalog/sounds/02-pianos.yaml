@@ -8,11 +8,45 @@ sounds:
     tags: [piano, acoustic]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.75, 0.38, 0.32, 0.2, 0.14, 0.1, 0.02, 0.05, 0.05, 0.03, 0.025, 0.015, 0.01]
+        amplitudes:
+          [
+            1,
+            0.75,
+            0.38,
+            0.32,
+            0.2,
+            0.14,
+            0.1,
+            0.02,
+            0.07,
+            0.08,
+            0.09,
+            0.08,
+            0.07,
+            0.05,
+            0.03,
+            0.016,
+            0.027,
+            0.03,
+            0.03,
+            0.03,
+            0.028,
+            0.021,
+            0.013,
+            0.006,
+            0.01,
+            0.013,
+            0.014,
+            0.013,
+            0.011,
+            0.008,
+            0.005,
+            0.002,
+          ]
         envelope: { decaySeconds: 2.4, sustainLevel: 0.1 }
       - type: harmonics
-        amplitudes: [1, 0.5, 0.22, 0.12, 0.07, 0.03]
-        unison: { voiceCount: 2, detuneCents: 1.2 }
+        amplitudes: [1, 0.55, 0.28, 0.18, 0.12, 0.07, 0.04, 0.01, 0.02, 0.02]
+        cents: 1
         level: 0.45
       - type: noise
         color: pink
@@ -25,21 +59,63 @@ sounds:
     modulation:
       filterEnvelope: { amountOctaves: 1.8, decaySeconds: 2.2 }
       velocityToCutoffOctaves: 2.4
-      keyToCutoff: 0.65
+      keyToCutoff: 0.5
       keyToDecay: 0.6
       keyToPan: 0.45
       velocityToLevel: 0.75
     effects: [{ type: reverb, wet: 0.16, params: { decaySeconds: 1.7 } }]
-    level: 0.81
+    level: 0.78
 
   - id: rock-piano
     name: Rock Piano
     tags: [piano, bright, rock]
     sources:
       - type: harmonics
-        amplitudes: [0.7, 1, 0.8, 0.7, 0.6, 0.55, 0.45, 0.12, 0.3, 0.32, 0.25, 0.2, 0.18, 0.14, 0.1, 0.04, 0.07, 0.06, 0.05, 0.04]
-        unison: { voiceCount: 2, detuneCents: 1.6 }
+        amplitudes:
+          [
+            0.7,
+            1,
+            0.8,
+            0.7,
+            0.6,
+            0.55,
+            0.45,
+            0.12,
+            0.24,
+            0.3,
+            0.33,
+            0.31,
+            0.27,
+            0.2,
+            0.13,
+            0.06,
+            0.11,
+            0.14,
+            0.15,
+            0.14,
+            0.12,
+            0.09,
+            0.06,
+            0.029,
+            0.05,
+            0.06,
+            0.07,
+            0.06,
+            0.06,
+            0.04,
+            0.027,
+            0.013,
+            0.023,
+            0.029,
+            0.03,
+            0.03,
+            0.025,
+            0.019,
+            0.013,
+            0.006,
+          ]
         envelope: { decaySeconds: 3, sustainLevel: 0.25 }
+      - { type: harmonics, amplitudes: [1, 0.7, 0.6, 0.4, 0.3, 0.2, 0.15], cents: -1.5, level: 0.3 }
       - { type: noise, level: 0.25, filter: { cutoffHz: 2800 }, envelope: { decaySeconds: 0.05 } }
     envelope: { attackSeconds: 0.002, decaySeconds: 12, sustainLevel: 0, releaseSeconds: 0.16 }
     filter: { cutoffHz: 4200 }
@@ -52,7 +128,7 @@ sounds:
     effects:
       - { type: compressor, wet: 0.7, params: { thresholdDb: -28, ratio: 3 } }
       - { type: reverb, wet: 0.12, params: { decaySeconds: 1.1 } }
-    level: 1.01
+    level: 0.9
 
   - id: lullaby-piano
     name: Lullaby Piano
@@ -82,18 +158,50 @@ sounds:
     tags: [piano, ragtime, detuned]
     sources:
       - type: harmonics
-        amplitudes: [0.6, 0.8, 1, 0.5, 0.6, 0.35, 0.3, 0.2, 0.14, 0.12, 0.08, 0.05]
+        amplitudes:
+          [
+            0.6,
+            0.8,
+            1,
+            0.5,
+            0.6,
+            0.35,
+            0.3,
+            0.2,
+            0.06,
+            0.1,
+            0.12,
+            0.13,
+            0.13,
+            0.11,
+            0.09,
+            0.07,
+            0.04,
+            0.022,
+            0.04,
+            0.05,
+            0.05,
+            0.05,
+            0.04,
+            0.04,
+            0.026,
+            0.017,
+            0.008,
+            0.013,
+          ]
         unison: { voiceCount: 2, detuneCents: 11, stereoSpread: 0.3 }
-        envelope: { decaySeconds: 1.4, sustainLevel: 0.2 }
+        envelope: { decaySeconds: 2.4, sustainLevel: 0.35 }
       - type: noise
-        level: 0.35
+        level: 0.2
         filter: { cutoffHz: 3600, resonance: 0.3 }
         envelope: { decaySeconds: 0.04 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 6, sustainLevel: 0, releaseSeconds: 0.2 }
-    filter: { type: highpass, cutoffHz: 220 }
-    modulation: { keyToDecay: 0.5 }
-    effects: [{ type: reverb, wet: 0.14, params: { decaySeconds: 0.8 } }]
-    level: 1.04
+    envelope: { attackSeconds: 0.002, decaySeconds: 7, sustainLevel: 0, releaseSeconds: 0.2 }
+    filter: { type: highpass, cutoffHz: 140 }
+    modulation: { keyToDecay: 0.4, velocityToLevel: 0.55 }
+    effects:
+      - { type: compressor, wet: 0.6, params: { thresholdDb: -26, ratio: 3 } }
+      - { type: reverb, wet: 0.14, params: { decaySeconds: 0.8 } }
+    level: 0.94
 
   - id: rave-piano
     name: Rave Piano
@@ -106,13 +214,13 @@ sounds:
         semitones: 12
         level: 0.55
         indexEnvelope: { decaySeconds: 0.8, sustainLevel: 0.3 }
-      - { type: wave, shape: sawtooth, semitones: -12, level: 0.35 }
+      - { type: wave, shape: sawtooth, level: 0.3, filter: { type: lowpass, cutoffHz: 4000 } }
     envelope: { attackSeconds: 0.002, decaySeconds: 3.2, sustainLevel: 0, releaseSeconds: 0.14 }
     modulation: { velocityToLevel: 0.4 }
     effects:
       - { type: compressor, wet: 1, params: { thresholdDb: -30, ratio: 6 } }
       - { type: reverb, wet: 0.22, params: { decaySeconds: 1.5, dampingHz: 11000 } }
-    level: 1.4
+    level: 1.35
 
   - id: toy-piano
     name: Toy Piano
@@ -175,15 +283,17 @@ sounds:
         level: 0.3
         filter: { cutoffHz: 1800, resonance: 0.3 }
         envelope: { decaySeconds: 0.03 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 0.7, sustainLevel: 0, releaseSeconds: 0.04 }
+    envelope: { attackSeconds: 0.002, decaySeconds: 0.9, sustainLevel: 0, releaseSeconds: 0.04 }
     filter: { cutoffHz: 1100, resonance: 0.3 }
     modulation:
       filterEnvelope: { amountOctaves: 2, decaySeconds: 0.2 }
       velocityToCutoffOctaves: 1.5
       keyToCutoff: 0.5
+      velocityToLevel: 0.5
     effects:
+      - { type: distortion, wet: 0.6, params: { drive: 0.35 } }
       - { type: delay, wet: 0.16, params: { timeSeconds: 0.19, feedback: 0.25, toneHz: 2200 } }
-    level: 2.14
+    level: 1.97
 
   - id: baroque-harpsichord
     name: Baroque Harpsichord
@@ -206,18 +316,51 @@ sounds:
     tags: [clavichord, early-music, intimate, continuous-pitch]
     sources:
       - type: harmonics
-        amplitudes: [0.35, 0.7, 1, 0.6, 0.25, 0.45, 0.3, 0.1, 0.18, 0.12, 0.05, 0.07]
+        amplitudes:
+          [
+            0.35,
+            0.7,
+            1,
+            0.6,
+            0.25,
+            0.45,
+            0.3,
+            0.1,
+            0.18,
+            0.12,
+            0.07,
+            0.11,
+            0.12,
+            0.1,
+            0.07,
+            0.03,
+            0.06,
+            0.08,
+            0.07,
+            0.05,
+            0.024,
+            0.04,
+            0.05,
+            0.05,
+            0.04,
+            0.021,
+            0.019,
+            0.03,
+            0.03,
+            0.027,
+          ]
       - type: noise
         color: brown
-        level: 0.5
+        level: 0.4
         filter: { type: lowpass, cutoffHz: 300 }
         envelope: { decaySeconds: 0.06 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 2.6, sustainLevel: 0, releaseSeconds: 0.07 }
+    envelope: { attackSeconds: 0.002, decaySeconds: 3.2, sustainLevel: 0, releaseSeconds: 0.07 }
     filter: { cutoffHz: 1900 }
     modulation:
       filterEnvelope: { amountOctaves: 1, decaySeconds: 0.5 }
       keyToCutoff: 0.6
       keyToDecay: 0.4
+      velocityToLevel: 0.6
       pitchEnvelope: { semitones: 0.25, decaySeconds: 0.12 }
     effects: [{ type: reverb, wet: 0.08, params: { decaySeconds: 0.5 } }]
-    level: 0.85
+    level: 0.83

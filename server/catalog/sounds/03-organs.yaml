@@ -7,16 +7,18 @@ sounds:
     name: Jazz Organ
     tags: [organ, tonewheel, jazz]
     sources:
-      - { type: harmonics, amplitudes: [1, 1, 1], semitones: -12 }
+      - type: harmonics
+        amplitudes: [1, 1, 1, 0.13, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0.09]
+        semitones: -12
       - { type: wave, shape: sine, semitones: 19.02, level: 0.75, envelope: { decaySeconds: 1.1 } }
       - { type: noise, level: 0.22, filter: { cutoffHz: 2600 }, envelope: { decaySeconds: 0.025 } }
     envelope: { attackSeconds: 0.004, releaseSeconds: 0.04 }
     modulation: { velocityToLevel: 0 }
     effects:
       - { type: chorus, wet: 0.3, params: { depth: 0.4 } }
-      - { type: distortion, wet: 0.25, params: { drive: 0.2 } }
+      - { type: distortion, wet: 0.35, params: { drive: 0.3 } }
       - { type: reverb, wet: 0.12, params: { decaySeconds: 1.3 } }
-    level: 0.5
+    level: 0.49
 
   - id: gospel-drawbars
     name: Gospel Drawbars
@@ -51,14 +53,14 @@ sounds:
     name: Slow Rotary Ballad
     tags: [organ, tonewheel, ballad, rotary]
     sources:
-      - { type: harmonics, amplitudes: [1, 0.35] }
+      - { type: harmonics, amplitudes: [1, 0.5, 0.25, 0.18, 0.09, 0.09, 0, 0.13] }
       - { type: wave, shape: sine, semitones: 12, level: 0.4, envelope: { decaySeconds: 1.8 } }
     envelope: { attackSeconds: 0.006, releaseSeconds: 0.08 }
     modulation: { velocityToLevel: 0, lfo: { rateHz: 0.75, amplitudeDepth: 0.2, panDepth: 0.4 } }
     effects:
       - { type: chorus, wet: 0.45, params: { rateHz: 0.7, depth: 0.6 } }
       - { type: reverb, wet: 0.2, params: { decaySeconds: 2.2 } }
-    level: 0.4
+    level: 0.39
 
   - id: whistle-stop
     name: Whistle Stop
@@ -91,7 +93,33 @@ sounds:
     tags: [organ, pipe, church]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.85, 0.45, 0.7, 0.1, 0.45, 0.04, 0.5, 0, 0.05, 0, 0.3, 0, 0, 0, 0.25, 0, 0, 0, 0, 0, 0, 0, 0.12]
+        amplitudes:
+          [
+            1,
+            0.85,
+            0.45,
+            0.7,
+            0.1,
+            0.45,
+            0.04,
+            0.5,
+            0,
+            0.05,
+            0,
+            0.3,
+            0,
+            0,
+            0,
+            0.25,
+            0,
+            0,
+            0,
+            0,
+            0,
+            0,
+            0,
+            0.12,
+          ]
         unison: { voiceCount: 2, detuneCents: 3, stereoSpread: 0.6 }
       - { type: harmonics, amplitudes: [1, 0.3, 0.15], semitones: -12, level: 0.7 }
     envelope: { attackSeconds: 0.05, releaseSeconds: 0.35 }
@@ -127,14 +155,56 @@ sounds:
     tags: [organ, pipe, reed, fanfare]
     sources:
       - type: harmonics
-        amplitudes: [0.4, 0.6, 0.8, 1, 0.9, 0.85, 0.7, 0.6, 0.5, 0.42, 0.35, 0.3, 0.24, 0.2, 0.16, 0.13, 0.1, 0.08, 0.06, 0.05]
+        amplitudes:
+          [
+            0.4,
+            0.6,
+            0.8,
+            1,
+            0.9,
+            0.85,
+            0.7,
+            0.6,
+            0.5,
+            0.42,
+            0.36,
+            0.32,
+            0.28,
+            0.25,
+            0.23,
+            0.2,
+            0.18,
+            0.16,
+            0.14,
+            0.13,
+            0.11,
+            0.1,
+            0.09,
+            0.08,
+            0.07,
+            0.06,
+            0.06,
+            0.05,
+            0.04,
+            0.04,
+            0.03,
+            0.03,
+            0.027,
+            0.024,
+            0.022,
+            0.019,
+            0.017,
+            0.015,
+            0.013,
+            0.012,
+          ]
     envelope: { attackSeconds: 0.02, releaseSeconds: 0.14 }
     modulation: { velocityToLevel: 0, pitchEnvelope: { semitones: -0.3, decaySeconds: 0.08 } }
     effects:
       - type: reverb
         wet: 0.36
         params: { decaySeconds: 4, dampingHz: 7000, preDelaySeconds: 0.05 }
-    level: 0.35
+    level: 0.34
 
   - id: picture-palace
     name: Picture Palace
@@ -198,12 +268,38 @@ sounds:
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 0.9 } }]
     level: 0.56
 
-  - id: melodica
-    name: Melodica
-    tags: [reed, dub, breath]
+  - id: blown-keys
+    name: Blown Keys
+    tags: [melodica, reed, dub, breath]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.55, 0.8, 0.3, 0.5, 0.22, 0.28, 0.12, 0.13, 0.06, 0.06]
+        amplitudes:
+          [
+            1,
+            0.55,
+            0.8,
+            0.3,
+            0.5,
+            0.22,
+            0.28,
+            0.12,
+            0.18,
+            0.05,
+            0.13,
+            0.03,
+            0.09,
+            0.024,
+            0.07,
+            0.017,
+            0.05,
+            0.012,
+            0.03,
+            0.009,
+            0.025,
+            0.006,
+            0.018,
+            0.005,
+          ]
       - { type: noise, color: pink, level: 0.07, filter: { cutoffHz: 2200 } }
     envelope: { attackSeconds: 0.025, releaseSeconds: 0.06 }
     filter: { type: highpass, cutoffHz: 420, resonance: 0.2 }
@@ -211,4 +307,4 @@ sounds:
     effects:
       - { type: delay, wet: 0.32, params: { timeSeconds: 0.375, feedback: 0.5, toneHz: 2200 } }
       - { type: reverb, wet: 0.14 }
-    level: 0.84
+    level: 0.83

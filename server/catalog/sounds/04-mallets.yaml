@@ -115,21 +115,18 @@ sounds:
     name: Music Box
     tags: [bell, music-box, toy]
     sources:
-      - type: wave
-        shape: sine
-        semitones: 12
-        unison: { voiceCount: 2, detuneCents: 3, stereoSpread: 0.4 }
+      - { type: harmonics, amplitudes: [1, 0.08, 0.03], semitones: 12 }
       - { type: wave, shape: sine, semitones: 43.78, level: 0.35, envelope: { decaySeconds: 0.9 } }
       - type: noise
         level: 0.2
         filter: { type: highpass, cutoffHz: 5000 }
         envelope: { decaySeconds: 0.025 }
     envelope: { attackSeconds: 0.002, decaySeconds: 3, sustainLevel: 0, releaseSeconds: 2.5 }
-    modulation: { velocityToLevel: 0.3 }
+    modulation: { velocityToLevel: 0.3, keyToPan: 0.6 }
     effects:
       - { type: delay, wet: 0.12, params: { timeSeconds: 0.09, feedback: 0.3, toneHz: 8000 } }
       - { type: reverb, wet: 0.2, params: { decaySeconds: 1.2, dampingHz: 12000 } }
-    level: 0.87
+    level: 0.85
 
   - id: thumb-piano
     name: Thumb Piano
@@ -192,7 +189,7 @@ sounds:
     effects:
       - { type: distortion, wet: 0.3, params: { drive: 0.3, toneHz: 2200 } }
       - { type: reverb, wet: 0.1, params: { decaySeconds: 0.7 } }
-    level: 1.36
+    level: 1.34
 
   - id: balafon
     name: Balafon

@@ -4,7 +4,9 @@ sounds:
   - id: saw-lead
     name: Saw Lead
     tags: [lead, analog, continuous-pitch]
-    sources: [{ type: wave, shape: sawtooth, unison: { voiceCount: 2, detuneCents: 5 } }]
+    sources:
+      - { type: wave, shape: sawtooth, cents: -1.5 }
+      - { type: wave, shape: sawtooth, cents: 6, level: 0.45 }
     envelope: { releaseSeconds: 0.12 }
     filter: { cutoffHz: 3200, resonance: 0.2 }
     modulation:
@@ -15,7 +17,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.04
     effects: [{ type: delay, wet: 0.18 }, { type: reverb, wet: 0.1 }]
-    level: 0.76
+    level: 0.68
 
   - id: ribbon-glide
     name: Ribbon Glide
@@ -43,8 +45,9 @@ sounds:
     name: Prog Square
     tags: [lead, square, seventies, continuous-pitch]
     sources:
-      - { type: wave, shape: square, unison: { voiceCount: 2, detuneCents: 4 } }
-      - { type: wave, shape: square, semitones: -12, level: 0.4 }
+      - { type: wave, shape: square }
+      - { type: wave, shape: square, cents: 5, level: 0.4 }
+      - { type: wave, shape: square, semitones: -12, level: 0.3 }
     envelope: { attackSeconds: 0.008, releaseSeconds: 0.2 }
     filter: { cutoffHz: 2000, resonance: 0.3 }
     modulation: { keyToCutoff: 0.7, velocityToLevel: 0.3 }
@@ -53,7 +56,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.25, params: { timeSeconds: 0.42, feedback: 0.4 } }
       - { type: reverb, wet: 0.18, params: { decaySeconds: 2.5 } }
-    level: 0.79
+    level: 0.71
 
   - id: funk-worm
     name: Funk Worm
@@ -95,7 +98,7 @@ sounds:
 
   - id: festival-saws
     name: Festival Saws
-    tags: [lead, supersaw, trance]
+    tags: [lead, unison, trance]
     sources:
       - type: wave
         shape: sawtooth
@@ -178,8 +181,8 @@ sounds:
     effects: [{ type: chorus, wet: 0.3 }, { type: reverb, wet: 0.18 }]
     level: 0.63
 
-  - id: talk-box
-    name: Talk Box
+  - id: talking-tube
+    name: Talking Tube
     tags: [lead, vocal, funk, breath, continuous-pitch]
     sources:
       - { type: wave, shape: sawtooth, filter: { cutoffHz: 2400, resonance: 0.6 }, level: 1.2 }
@@ -235,19 +238,15 @@ sounds:
         shape: pulse
         pulseWidth: 0.3
         unison: { voiceCount: 3, detuneCents: 32, stereoSpread: 0.7 }
-      - type: wave
-        shape: sawtooth
-        semitones: -12
-        level: 0.7
-        unison: { voiceCount: 2, detuneCents: 18 }
+      - { type: wave, shape: sawtooth, semitones: -12, level: 0.7 }
     envelope: { attackSeconds: 0.02, releaseSeconds: 0.3 }
-    modulation: { pitchEnvelope: { semitones: -7, decaySeconds: 0.35 }, velocityToLevel: 0.2 }
+    modulation: { pitchEnvelope: { semitones: -7, decaySeconds: 0.25 }, velocityToLevel: 0.2 }
     voiceMode: mono
     glideSeconds: 0.2
     effects:
       - { type: chorus, wet: 0.55, params: { rateHz: 2.2, depth: 0.8 } }
       - { type: reverb, wet: 0.16 }
-    level: 0.49
+    level: 0.54
 
   - id: singing-wire
     name: Singing Wire

@@ -50,7 +50,34 @@ sounds:
     name: Fingered Bass
     tags: [bass, electric, guitar]
     sources:
-      - { type: harmonics, amplitudes: [1, 0.85, 0.45, 0.2, 0.14, 0.06, 0.04, 0.02] }
+      - type: harmonics
+        amplitudes:
+          [
+            1,
+            0.85,
+            0.55,
+            0.3,
+            0.22,
+            0.1,
+            0.08,
+            0.1,
+            0.09,
+            0.08,
+            0.05,
+            0.02,
+            0.04,
+            0.05,
+            0.05,
+            0.04,
+            0.023,
+            0.009,
+            0.018,
+            0.022,
+            0.022,
+            0.017,
+            0.011,
+            0.005,
+          ]
       - type: noise
         color: pink
         level: 0.2
@@ -58,13 +85,13 @@ sounds:
         envelope: { decaySeconds: 0.04 }
         velocityToLevel: 0.5
     envelope: { attackSeconds: 0.004, decaySeconds: 7, sustainLevel: 0, releaseSeconds: 0.07 }
-    filter: { cutoffHz: 520 }
+    filter: { cutoffHz: 900 }
     modulation:
       filterEnvelope: { amountOctaves: 1.6, decaySeconds: 0.7 }
       velocityToCutoffOctaves: 1.4
-      keyToCutoff: 0.5
+      keyToCutoff: 0.3
     effects: [{ type: compressor, wet: 0.8, params: { thresholdDb: -26, ratio: 3 } }]
-    level: 1.13
+    level: 1.05
 
   - id: picked-bass
     name: Picked Bass
@@ -91,7 +118,7 @@ sounds:
     sources:
       - type: fm
         index: 4.5
-        indexEnvelope: { decaySeconds: 0.45, sustainLevel: 0.18 }
+        indexEnvelope: { decaySeconds: 0.45, sustainLevel: 0.25 }
         velocityToIndex: 0.8
         keyToIndex: 0.2
       - type: fm
@@ -100,20 +127,27 @@ sounds:
         level: 0.55
         velocityToLevel: 0.6
         envelope: { decaySeconds: 0.22 }
+      - type: wave
+        shape: sawtooth
+        filter: { type: highpass, cutoffHz: 1400, resonance: 0.3 }
+        level: 0.9
+        velocityToLevel: 0.4
+        envelope: { decaySeconds: 2.2 }
     envelope: { attackSeconds: 0.002, decaySeconds: 3.6, sustainLevel: 0, releaseSeconds: 0.05 }
     effects: [{ type: compressor, wet: 1, params: { thresholdDb: -28, ratio: 5 } }]
-    level: 1.42
+    level: 1.41
 
   - id: jazz-upright
     name: Jazz Upright
     tags: [bass, acoustic, jazz]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.6, 0.22, 0.12, 0.04]
-        envelope: { decaySeconds: 1, sustainLevel: 0.3 }
+        amplitudes:
+          [1, 0.7, 0.35, 0.2, 0.1, 0.06, 0.05, 0.04, 0.04, 0.03, 0.025, 0.021, 0.018, 0.015]
+        envelope: { decaySeconds: 1.4, sustainLevel: 0.4 }
       - type: noise
         color: brown
-        level: 0.9
+        level: 0.7
         filter: { cutoffHz: 160, resonance: 0.3 }
         envelope: { decaySeconds: 0.12 }
       - type: noise
@@ -122,32 +156,39 @@ sounds:
         filter: { cutoffHz: 1300 }
         envelope: { decaySeconds: 0.06 }
         velocityToLevel: 0.6
-    envelope: { attackSeconds: 0.007, decaySeconds: 3.8, sustainLevel: 0, releaseSeconds: 0.12 }
-    filter: { cutoffHz: 380 }
+    envelope: { attackSeconds: 0.007, decaySeconds: 4.2, sustainLevel: 0, releaseSeconds: 0.12 }
+    filter: { cutoffHz: 560 }
     modulation:
       filterEnvelope: { amountOctaves: 1.4, decaySeconds: 0.3 }
-      keyToCutoff: 0.6
+      keyToCutoff: 0.4
+      velocityToLevel: 0.55
       pitchEnvelope: { semitones: 0.35, decaySeconds: 0.12 }
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 0.8 } }]
-    level: 1.45
+    level: 1.17
 
   - id: fretless-mwah
     name: Fretless Mwah
     tags: [bass, fretless, continuous-pitch]
     sources:
-      - type: fm
-        index: 2.1
-        indexEnvelope: { attackSeconds: 0.16, decaySeconds: 3, sustainLevel: 0.35 }
-        keyToIndex: 0.2
-      - { type: wave, shape: sine, level: 0.4 }
+      - { type: wave, shape: pulse, pulseWidth: 0.22 }
+      - { type: wave, shape: sine, level: 0.5 }
     envelope: { attackSeconds: 0.012, decaySeconds: 9, sustainLevel: 0.15, releaseSeconds: 0.1 }
-    modulation: { lfo: { rateHz: 4.6, delaySeconds: 0.5, pitchCents: 12 } }
+    filter: { cutoffHz: 420, resonance: 0.4 }
+    modulation:
+      filterEnvelope:
+        amountOctaves: 1.7
+        attackSeconds: 0.16
+        decaySeconds: 3
+        sustainLevel: 0.3
+      keyToCutoff: 0.4
+      velocityToCutoffOctaves: 1
+      lfo: { rateHz: 4.6, delaySeconds: 0.5, pitchCents: 12 }
     voiceMode: mono
     glideSeconds: 0.08
     effects:
       - { type: chorus, wet: 0.25, params: { rateHz: 0.6, depth: 0.4 } }
       - { type: reverb, wet: 0.1, params: { decaySeconds: 1.4 } }
-    level: 0.84
+    level: 1.16
 
   - id: trap-boom
     name: Trap Boom
@@ -192,14 +233,14 @@ sounds:
     name: Rubber Square
     tags: [bass, square, house]
     sources: [{ type: wave, shape: square }]
-    envelope: { attackSeconds: 0.003, decaySeconds: 1.3, sustainLevel: 0, releaseSeconds: 0.08 }
-    filter: { cutoffHz: 210, resonance: 0.55 }
+    envelope: { attackSeconds: 0.003, decaySeconds: 1.8, sustainLevel: 0, releaseSeconds: 0.08 }
+    filter: { cutoffHz: 330, resonance: 0.5 }
     modulation:
-      filterEnvelope: { amountOctaves: 3.2, decaySeconds: 0.32 }
-      keyToCutoff: 0.6
+      filterEnvelope: { amountOctaves: 3, decaySeconds: 0.32 }
+      keyToCutoff: 0.4
       velocityToCutoffOctaves: 1
       velocityToLevel: 0.4
-    level: 2.02
+    level: 1.93
 
   - id: solid-state-bass
     name: Solid State Bass

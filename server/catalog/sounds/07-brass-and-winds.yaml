@@ -103,7 +103,35 @@ sounds:
     tags: [brass, trumpet, breath, continuous-pitch]
     sources:
       - type: harmonics
-        amplitudes: [0.45, 0.75, 1, 0.95, 0.8, 0.6, 0.45, 0.32, 0.22, 0.15, 0.1, 0.07, 0.04, 0.03]
+        amplitudes:
+          [
+            0.45,
+            0.75,
+            1,
+            0.95,
+            0.8,
+            0.6,
+            0.45,
+            0.32,
+            0.25,
+            0.21,
+            0.17,
+            0.15,
+            0.12,
+            0.1,
+            0.09,
+            0.07,
+            0.06,
+            0.05,
+            0.04,
+            0.04,
+            0.029,
+            0.025,
+            0.021,
+            0.017,
+            0.014,
+            0.012,
+          ]
     envelope: { attackSeconds: 0.025, releaseSeconds: 0.09 }
     filter: { cutoffHz: 1400 }
     modulation:
@@ -121,7 +149,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.02
     effects: [{ type: reverb, wet: 0.18, params: { decaySeconds: 1.8 } }]
-    level: 0.6
+    level: 0.61
 
   - id: cup-mute
     name: Cup Mute
@@ -131,7 +159,8 @@ sounds:
         shape: pulse
         pulseWidth: 0.08
         filter: { cutoffHz: 1800, resonance: 0.6 }
-        level: 2
+        level: 1.6
+        keyToLevelDb: -3
       - { type: wave, shape: sawtooth, filter: { cutoffHz: 750, resonance: 0.5 }, level: 0.35 }
     envelope: { attackSeconds: 0.03, releaseSeconds: 0.08 }
     filter: { cutoffHz: 6000 }
@@ -142,7 +171,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.03
     effects: [{ type: reverb, wet: 0.22, params: { decaySeconds: 1.9 } }]
-    level: 0.88
+    level: 1.09
 
   - id: hunting-horn
     name: Hunting Horn
@@ -195,23 +224,45 @@ sounds:
   - id: oompah-tuba
     name: Oompah Tuba
     tags: [brass, tuba, bass, breath]
-    sources: [{ type: harmonics, amplitudes: [0.7, 1, 0.8, 0.5, 0.3, 0.15, 0.08, 0.04] }]
+    sources:
+      - type: harmonics
+        amplitudes:
+          [
+            0.7,
+            1,
+            0.9,
+            0.7,
+            0.5,
+            0.35,
+            0.25,
+            0.2,
+            0.16,
+            0.13,
+            0.1,
+            0.08,
+            0.06,
+            0.05,
+            0.04,
+            0.03,
+            0.025,
+            0.02,
+          ]
     envelope: { attackSeconds: 0.035, decaySeconds: 0.8, sustainLevel: 0.55, releaseSeconds: 0.11 }
-    filter: { cutoffHz: 240 }
+    filter: { cutoffHz: 380 }
     modulation:
       filterEnvelope:
         amountOctaves: 1.5
         attackSeconds: 0.05
         decaySeconds: 0.45
         sustainLevel: 0.35
-      keyToCutoff: 0.6
+      keyToCutoff: 0.4
       velocityToCutoffOctaves: 1
       velocityToLevel: 0.5
       pitchEnvelope: { semitones: -1, decaySeconds: 0.1 }
     voiceMode: mono
     glideSeconds: 0.02
     effects: [{ type: reverb, wet: 0.13, params: { decaySeconds: 1.2 } }]
-    level: 1.67
+    level: 1.33
 
   - id: silver-flute
     name: Silver Flute
@@ -386,11 +437,36 @@ sounds:
       - { type: reverb, wet: 0.2, params: { decaySeconds: 1.8 } }
     level: 0.53
 
-  - id: blues-harp
-    name: Blues Harp
+  - id: juke-joint-harp
+    name: Juke Joint Harp
     tags: [wind, harmonica, blues, breath, continuous-pitch]
     sources:
-      - { type: harmonics, amplitudes: [0.5, 0.6, 1, 0.45, 0.8, 0.35, 0.4, 0.2, 0.2, 0.1, 0.08] }
+      - type: harmonics
+        amplitudes:
+          [
+            0.5,
+            0.6,
+            1,
+            0.45,
+            0.8,
+            0.35,
+            0.4,
+            0.2,
+            0.26,
+            0.07,
+            0.19,
+            0.05,
+            0.13,
+            0.03,
+            0.1,
+            0.024,
+            0.07,
+            0.017,
+            0.05,
+            0.013,
+            0.04,
+            0.009,
+          ]
     envelope: { attackSeconds: 0.03, releaseSeconds: 0.07 }
     filter: { type: bandpass, cutoffHz: 1400, resonance: 0.25 }
     modulation:

@@ -44,18 +44,18 @@ sounds:
     name: Island Pluck
     tags: [pluck, tropical, pop]
     sources:
-      - { type: fm, ratio: 2, index: 1.7, indexEnvelope: { decaySeconds: 0.22 } }
-      - { type: wave, shape: sine, semitones: 12, level: 0.3, envelope: { decaySeconds: 0.3 } }
+      - { type: fm, ratio: 2, index: 1.9, indexEnvelope: { decaySeconds: 0.3, sustainLevel: 0.1 } }
+      - { type: wave, shape: sine, semitones: 12, level: 0.3, envelope: { decaySeconds: 0.4 } }
       - type: noise
         level: 0.25
         filter: { cutoffHz: 1046, resonance: 0.5, keyToCutoff: 1 }
         envelope: { decaySeconds: 0.09 }
-    envelope: { attackSeconds: 0.003, decaySeconds: 0.85, sustainLevel: 0, releaseSeconds: 0.4 }
-    modulation: { pitchEnvelope: { semitones: -0.8, decaySeconds: 0.04 } }
+    envelope: { attackSeconds: 0.003, decaySeconds: 1.1, sustainLevel: 0, releaseSeconds: 0.4 }
+    modulation: { velocityToLevel: 0.5, pitchEnvelope: { semitones: -0.8, decaySeconds: 0.04 } }
     effects:
       - { type: delay, wet: 0.14, params: { timeSeconds: 0.25, feedback: 0.2 } }
       - { type: reverb, wet: 0.3, params: { decaySeconds: 2.2, dampingHz: 8000 } }
-    level: 1.35
+    level: 1.3
 
   - id: dub-chord
     name: Dub Chord
@@ -93,18 +93,17 @@ sounds:
     name: Resonant Zap
     tags: [poly, funk, analog]
     sources:
-      - type: wave
-        shape: sawtooth
-        unison: { voiceCount: 2, detuneCents: 6, stereoSpread: 0.4 }
-    envelope: { attackSeconds: 0.003, decaySeconds: 2.4, sustainLevel: 0.2 }
-    filter: { cutoffHz: 360, resonance: 0.78 }
+      - { type: wave, shape: sawtooth }
+      - { type: wave, shape: pulse, pulseWidth: 0.4, cents: 4, level: 0.4 }
+    envelope: { attackSeconds: 0.003, decaySeconds: 2.4, sustainLevel: 0.3 }
+    filter: { cutoffHz: 520, resonance: 0.78 }
     modulation:
-      filterEnvelope: { amountOctaves: 4, decaySeconds: 1 }
-      keyToCutoff: 0.7
+      filterEnvelope: { amountOctaves: 3.6, decaySeconds: 1.2 }
+      keyToCutoff: 0.6
       velocityToCutoffOctaves: 1.5
       velocityToLevel: 0.4
-    effects: [{ type: chorus, wet: 0.25 }]
-    level: 1.4
+    effects: [{ type: chorus, wet: 0.3 }]
+    level: 1.56
 
   - id: wavetable-chime
     name: Wavetable Chime

@@ -7,7 +7,31 @@ sounds:
     tags: [guitar, acoustic, plucked]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.7, 0.42, 0.2, 0.03, 0.09, 0.1, 0.06, 0.03, 0, 0.02, 0.02]
+        amplitudes:
+          [
+            1,
+            0.7,
+            0.42,
+            0.2,
+            0.03,
+            0.09,
+            0.1,
+            0.06,
+            0.03,
+            0,
+            0.04,
+            0.04,
+            0.04,
+            0.023,
+            0.008,
+            0.017,
+            0.02,
+            0.017,
+            0.011,
+            0.004,
+            0.008,
+            0.01,
+          ]
       - type: noise
         color: brown
         level: 0.8
@@ -19,21 +43,69 @@ sounds:
         filter: { cutoffHz: 2200 }
         envelope: { decaySeconds: 0.03 }
     envelope: { attackSeconds: 0.003, decaySeconds: 4.8, sustainLevel: 0, releaseSeconds: 0.3 }
-    filter: { cutoffHz: 750 }
+    filter: { cutoffHz: 1000 }
     modulation:
       filterEnvelope: { amountOctaves: 2, decaySeconds: 0.9 }
-      keyToCutoff: 0.7
+      keyToCutoff: 0.6
       velocityToCutoffOctaves: 1.5
       keyToDecay: 0.4
     effects: [{ type: reverb, wet: 0.15, params: { decaySeconds: 1.3 } }]
-    level: 1.04
+    level: 1.01
 
   - id: steel-string
     name: Steel String
     tags: [guitar, acoustic, folk, plucked]
     sources:
       - type: harmonics
-        amplitudes: [1, 0.9, 0.6, 0.5, 0.4, 0.25, 0.12, 0.02, 0.12, 0.2, 0.22, 0.2, 0.17, 0.12, 0.06, 0, 0.05, 0.08, 0.09, 0.08, 0.06, 0.04]
+        amplitudes:
+          [
+            1,
+            0.9,
+            0.6,
+            0.5,
+            0.4,
+            0.25,
+            0.12,
+            0.02,
+            0.14,
+            0.18,
+            0.2,
+            0.2,
+            0.18,
+            0.14,
+            0.09,
+            0.05,
+            0.08,
+            0.11,
+            0.12,
+            0.12,
+            0.11,
+            0.09,
+            0.06,
+            0.029,
+            0.05,
+            0.07,
+            0.08,
+            0.08,
+            0.07,
+            0.05,
+            0.04,
+            0.018,
+            0.03,
+            0.04,
+            0.05,
+            0.05,
+            0.04,
+            0.03,
+            0.022,
+            0.011,
+            0.019,
+            0.025,
+            0.028,
+            0.028,
+            0.025,
+            0.02,
+          ]
       - { type: noise, level: 0.25, filter: { cutoffHz: 4500 }, envelope: { decaySeconds: 0.04 } }
       - type: noise
         color: brown
@@ -48,7 +120,7 @@ sounds:
       velocityToCutoffOctaves: 1.6
       keyToDecay: 0.4
     effects: [{ type: reverb, wet: 0.13, params: { decaySeconds: 1.3, dampingHz: 8000 } }]
-    level: 0.89
+    level: 0.85
 
   - id: jangle-twelve
     name: Jangle Twelve
@@ -81,9 +153,43 @@ sounds:
     tags: [guitar, electric, eighties, plucked]
     sources:
       - type: harmonics
-        amplitudes: [0.45, 0.8, 1, 0.7, 0.15, 0.35, 0.5, 0.35, 0.1, 0.12, 0.18, 0.12, 0.04]
+        amplitudes:
+          [
+            0.45,
+            0.8,
+            1,
+            0.7,
+            0.15,
+            0.35,
+            0.5,
+            0.35,
+            0.1,
+            0.17,
+            0.22,
+            0.2,
+            0.13,
+            0.07,
+            0.13,
+            0.15,
+            0.12,
+            0.06,
+            0.07,
+            0.1,
+            0.1,
+            0.07,
+            0.025,
+            0.06,
+            0.07,
+            0.06,
+            0.04,
+            0.027,
+            0.04,
+            0.05,
+            0.04,
+            0.016,
+          ]
     envelope: { attackSeconds: 0.002, decaySeconds: 8, sustainLevel: 0, releaseSeconds: 0.2 }
-    filter: { cutoffHz: 2100, resonance: 0.3 }
+    filter: { cutoffHz: 2600, resonance: 0.3 }
     modulation:
       filterEnvelope: { amountOctaves: 1, decaySeconds: 1 }
       keyToCutoff: 0.3
@@ -92,7 +198,7 @@ sounds:
       - { type: compressor, wet: 1, params: { thresholdDb: -32, ratio: 5 } }
       - { type: chorus, wet: 0.55, params: { rateHz: 1.1, depth: 0.6 } }
       - { type: delay, wet: 0.24, params: { timeSeconds: 0.375, feedback: 0.3 } }
-    level: 1.44
+    level: 1.42
 
   - id: archtop
     name: Archtop
@@ -159,7 +265,37 @@ sounds:
     tags: [guitar, electric, twang, western]
     sources:
       - type: harmonics
-        amplitudes: [0.6, 1, 0.85, 0.7, 0.55, 0.4, 0.3, 0.18, 0.08, 0.02, 0.06, 0.08]
+        amplitudes:
+          [
+            0.6,
+            1,
+            0.85,
+            0.7,
+            0.55,
+            0.4,
+            0.3,
+            0.18,
+            0.08,
+            0.02,
+            0.08,
+            0.1,
+            0.12,
+            0.12,
+            0.12,
+            0.1,
+            0.08,
+            0.06,
+            0.04,
+            0.023,
+            0.04,
+            0.05,
+            0.05,
+            0.05,
+            0.05,
+            0.05,
+            0.04,
+            0.028,
+          ]
     envelope: { attackSeconds: 0.002, decaySeconds: 8, sustainLevel: 0, releaseSeconds: 0.3 }
     filter: { cutoffHz: 1900, resonance: 0.4 }
     modulation:
@@ -170,12 +306,40 @@ sounds:
     effects:
       - { type: delay, wet: 0.16, params: { timeSeconds: 0.11, feedback: 0.2 } }
       - { type: reverb, wet: 0.3, params: { decaySeconds: 2.4, dampingHz: 4200 } }
-    level: 1.52
+    level: 1.31
 
   - id: lap-steel
     name: Lap Steel
     tags: [guitar, slide, country, continuous-pitch]
-    sources: [{ type: harmonics, amplitudes: [1, 0.8, 0.65, 0.3, 0.35, 0.18, 0.08, 0.07, 0.03] }]
+    sources:
+      - type: harmonics
+        amplitudes:
+          [
+            1,
+            0.8,
+            0.65,
+            0.3,
+            0.35,
+            0.18,
+            0.08,
+            0.08,
+            0.11,
+            0.11,
+            0.1,
+            0.07,
+            0.05,
+            0.02,
+            0.04,
+            0.04,
+            0.05,
+            0.04,
+            0.03,
+            0.02,
+            0.009,
+            0.015,
+            0.019,
+            0.02,
+          ]
     envelope: { attackSeconds: 0.14, decaySeconds: 13, sustainLevel: 0, releaseSeconds: 0.5 }
     filter: { cutoffHz: 2400, resonance: 0.3 }
     modulation:
@@ -185,7 +349,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.18, params: { timeSeconds: 0.3, feedback: 0.25 } }
       - { type: reverb, wet: 0.24, params: { decaySeconds: 2.3 } }
-    level: 1.17
+    level: 1.16
 
   - id: celtic-harp
     name: Celtic Harp
@@ -209,23 +373,26 @@ sounds:
     name: Pizzicato
     tags: [ensemble, orchestral, plucked]
     sources:
+      - { type: wave, shape: sawtooth }
       - type: wave
         shape: sawtooth
-        unison: { voiceCount: 3, detuneCents: 9, stereoSpread: 0.7 }
+        unison: { voiceCount: 2, detuneCents: 11, stereoSpread: 0.8 }
+        level: 0.55
       - type: noise
         color: brown
         level: 0.8
         filter: { cutoffHz: 280, resonance: 0.4 }
         envelope: { decaySeconds: 0.1 }
-    envelope: { attackSeconds: 0.004, decaySeconds: 0.75, sustainLevel: 0, releaseSeconds: 0.5 }
-    filter: { cutoffHz: 560, resonance: 0.15 }
+    envelope: { attackSeconds: 0.004, decaySeconds: 0.8, sustainLevel: 0, releaseSeconds: 0.5 }
+    filter: { cutoffHz: 600, resonance: 0.15 }
     modulation:
       filterEnvelope: { amountOctaves: 1.9, decaySeconds: 0.2 }
       keyToCutoff: 0.7
       velocityToCutoffOctaves: 1.2
-      keyToDecay: 0.35
+      keyToDecay: 0.25
+      velocityToLevel: 0.55
     effects: [{ type: reverb, wet: 0.3, params: { decaySeconds: 1.9 } }]
-    level: 2.05
+    level: 1.76
 
   - id: porch-banjo
     name: Porch Banjo
@@ -242,18 +409,21 @@ sounds:
         indexEnvelope: { decaySeconds: 0.12 }
         envelope: { decaySeconds: 0.5 }
       - type: noise
-        level: 0.5
+        level: 0.4
         filter: { cutoffHz: 1500, resonance: 0.4 }
         envelope: { decaySeconds: 0.05 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 1.7, sustainLevel: 0, releaseSeconds: 0.5 }
+    envelope: { attackSeconds: 0.002, decaySeconds: 2, sustainLevel: 0, releaseSeconds: 0.5 }
     filter: { cutoffHz: 3400 }
     modulation:
       filterEnvelope: { amountOctaves: 1.4, decaySeconds: 0.3 }
       velocityToCutoffOctaves: 1.2
       keyToDecay: 0.25
+      velocityToLevel: 0.5
       pitchEnvelope: { semitones: 0.4, decaySeconds: 0.07 }
-    effects: [{ type: reverb, wet: 0.08, params: { decaySeconds: 0.7 } }]
-    level: 0.9
+    effects:
+      - { type: distortion, wet: 0.4, params: { drive: 0.25, toneHz: 9000 } }
+      - { type: reverb, wet: 0.08, params: { decaySeconds: 0.7 } }
+    level: 0.95
 
   - id: gondola-mandolin
     name: Gondola Mandolin
@@ -280,23 +450,25 @@ sounds:
     sources:
       - type: wave
         shape: pulse
-        pulseWidth: 0.06
-        envelope: { decaySeconds: 2, sustainLevel: 0.3 }
+        pulseWidth: 0.08
+        envelope: { decaySeconds: 2.5, sustainLevel: 0.4 }
       - type: fm
         index: 11
-        level: 0.6
+        level: 0.7
         indexEnvelope: { attackSeconds: 0.25, decaySeconds: 5, sustainLevel: 0.25 }
         keyToIndex: 0.5
         velocityToIndex: 0.2
         filter: { type: highpass, cutoffHz: 1500 }
       - type: harmonics
         amplitudes: [0, 1, 1, 0.7, 0, 0.5]
-        level: 0.12
+        level: 0.15
         unison: { voiceCount: 2, detuneCents: 5, stereoSpread: 0.8 }
         envelope: { attackSeconds: 0.4, decaySeconds: 8 }
     envelope: { attackSeconds: 0.002, decaySeconds: 7, sustainLevel: 0, releaseSeconds: 1.6 }
-    modulation: { pitchEnvelope: { semitones: -0.8, decaySeconds: 0.16 } }
-    effects: [{ type: reverb, wet: 0.2, params: { decaySeconds: 2.2, dampingHz: 9000 } }]
+    modulation: { velocityToLevel: 0.5, pitchEnvelope: { semitones: -0.8, decaySeconds: 0.16 } }
+    effects:
+      - { type: distortion, wet: 0.3, params: { drive: 0.25, toneHz: 12000 } }
+      - { type: reverb, wet: 0.2, params: { decaySeconds: 2.2, dampingHz: 9000 } }
     level: 0.67
 
   - id: garden-koto
@@ -326,29 +498,60 @@ sounds:
     tags: [shamisen, japanese, plucked]
     sources:
       - type: harmonics
-        amplitudes: [0.3, 0.5, 1, 0.4, 0.8, 0.3, 0.6, 0.2, 0.4, 0.15, 0.3, 0.1, 0.2, 0.08, 0.12]
-        envelope: { decaySeconds: 0.5, sustainLevel: 0.2 }
+        amplitudes:
+          [
+            0.3,
+            0.5,
+            1,
+            0.4,
+            0.8,
+            0.3,
+            0.6,
+            0.2,
+            0.4,
+            0.15,
+            0.35,
+            0.1,
+            0.29,
+            0.08,
+            0.24,
+            0.07,
+            0.2,
+            0.05,
+            0.17,
+            0.05,
+            0.14,
+            0.04,
+            0.12,
+            0.03,
+            0.1,
+            0.026,
+            0.08,
+            0.022,
+            0.07,
+            0.018,
+            0.05,
+            0.015,
+          ]
+        envelope: { decaySeconds: 0.8, sustainLevel: 0.3 }
       - type: noise
         color: pink
-        level: 1.4
+        level: 1
         filter: { cutoffHz: 650, resonance: 0.3 }
         envelope: { decaySeconds: 0.07 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 1.9, sustainLevel: 0, releaseSeconds: 0.4 }
-    modulation: { pitchEnvelope: { semitones: 1, decaySeconds: 0.08 } }
+    envelope: { attackSeconds: 0.002, decaySeconds: 2.2, sustainLevel: 0, releaseSeconds: 0.4 }
+    modulation: { velocityToLevel: 0.5, pitchEnvelope: { semitones: 1, decaySeconds: 0.08 } }
     effects:
-      - { type: distortion, wet: 0.3, params: { toneHz: 7000 } }
+      - { type: distortion, wet: 0.55, params: { toneHz: 7000 } }
       - { type: reverb, wet: 0.12, params: { decaySeconds: 1 } }
-    level: 1.45
+    level: 1.3
 
   - id: oud
     name: Oud
     tags: [oud, arabic, plucked, continuous-pitch]
     sources:
-      - type: wave
-        shape: sawtooth
-        unison: { voiceCount: 2, detuneCents: 6 }
-        filter: { type: lowpass, cutoffHz: 1500, resonance: 0.3 }
-      - { type: wave, shape: sine, level: 0.4 }
+      - { type: wave, shape: sawtooth, filter: { type: lowpass, cutoffHz: 1500, resonance: 0.3 } }
+      - { type: wave, shape: pulse, pulseWidth: 0.2, cents: 6, level: 0.4 }
       - type: noise
         color: pink
         level: 0.5
@@ -360,16 +563,49 @@ sounds:
       filterEnvelope: { amountOctaves: 1.7, decaySeconds: 0.3 }
       keyToCutoff: 0.4
       velocityToCutoffOctaves: 1.3
+      velocityToLevel: 0.55
       pitchEnvelope: { semitones: -0.5, decaySeconds: 0.1 }
     effects: [{ type: reverb, wet: 0.16, params: { decaySeconds: 1.4 } }]
-    level: 1.06
+    level: 1.17
 
   - id: hammered-dulcimer
     name: Hammered Dulcimer
     tags: [dulcimer, folk, struck]
     sources:
       - type: harmonics
-        amplitudes: [0.8, 1, 0.7, 0.75, 0.5, 0.45, 0.2, 0.3, 0.25, 0.2, 0.12, 0.1, 0.08, 0.08]
+        amplitudes:
+          [
+            0.8,
+            1,
+            0.7,
+            0.75,
+            0.5,
+            0.45,
+            0.2,
+            0.3,
+            0.24,
+            0.25,
+            0.22,
+            0.17,
+            0.11,
+            0.05,
+            0.09,
+            0.11,
+            0.12,
+            0.11,
+            0.08,
+            0.05,
+            0.023,
+            0.04,
+            0.05,
+            0.06,
+            0.05,
+            0.04,
+            0.025,
+            0.011,
+            0.02,
+            0.025,
+          ]
         unison: { voiceCount: 3, detuneCents: 4, stereoSpread: 0.6 }
         envelope: { decaySeconds: 0.9, sustainLevel: 0.3 }
       - type: noise
@@ -386,24 +622,28 @@ sounds:
     effects:
       - { type: delay, wet: 0.2, params: { timeSeconds: 0.06, feedback: 0.15, toneHz: 7000 } }
       - { type: reverb, wet: 0.2 }
-    level: 1.4
+    level: 1.33
 
   - id: ukulele
     name: Ukulele
     tags: [ukulele, acoustic, plucked]
     sources:
-      - type: harmonics
-        amplitudes: [1, 0.5, 0.12, 0.18, 0.1, 0.02, 0.04]
-        filter: { type: highpass, cutoffHz: 330, resonance: 0.3 }
+      - { type: harmonics, amplitudes: [0.7, 1, 0.3, 0.35, 0.2, 0.04, 0.1, 0.08, 0.03, 0.04, 0.02] }
       - type: noise
         color: pink
         level: 0.5
         filter: { cutoffHz: 520, resonance: 0.5 }
         envelope: { decaySeconds: 0.07 }
-    envelope: { attackSeconds: 0.003, decaySeconds: 1.7, sustainLevel: 0, releaseSeconds: 0.2 }
-    modulation: { keyToDecay: 0.2 }
+    envelope: { attackSeconds: 0.003, decaySeconds: 1.9, sustainLevel: 0, releaseSeconds: 0.2 }
+    filter: { cutoffHz: 1500, resonance: 0.15 }
+    modulation:
+      filterEnvelope: { amountOctaves: 1.3, decaySeconds: 0.25 }
+      keyToCutoff: 0.5
+      velocityToCutoffOctaves: 1
+      velocityToLevel: 0.55
+      keyToDecay: 0.2
     effects: [{ type: reverb, wet: 0.08, params: { decaySeconds: 0.6 } }]
-    level: 1.09
+    level: 1.25
 
   - id: kora-cascade
     name: Kora Cascade

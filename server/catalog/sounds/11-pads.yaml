@@ -458,23 +458,26 @@ sounds:
     sources:
       - type: noise
         color: pink
-        level: 2
-        filter: { cutoffHz: 261.6, resonance: 1, keyToCutoff: 1 }
-      - type: noise
-        color: pink
-        level: 2
-        filter: { cutoffHz: 785, resonance: 1, keyToCutoff: 1 }
-        pan: -0.6
-      - type: noise
-        color: pink
-        level: 1.6
-        filter: { cutoffHz: 1308, resonance: 1, keyToCutoff: 1 }
-        pan: 0.6
-      - { type: harmonics, amplitudes: [1, 0.5], level: 0.22 }
+        level: 1.4
+        filter: { cutoffHz: 523, resonance: 1, keyToCutoff: 1 }
+        pan: -0.5
+      - type: harmonics
+        amplitudes: [1, 0.6, 0.5]
+        level: 0.3
+        unison: { voiceCount: 2, detuneCents: 5, stereoSpread: 0.8 }
+      - type: harmonics
+        amplitudes: [0, 0, 0, 1, 0.8, 0.7, 0, 0.4]
+        level: 0.2
+        envelope: { attackSeconds: 1.6, decaySeconds: 4, sustainLevel: 0.3 }
+      - type: harmonics
+        amplitudes: [0, 0, 0, 0, 0, 0, 0, 0, 1, 0.8, 0, 0.6]
+        level: 0.08
+        envelope: { attackSeconds: 2.6, decaySeconds: 1, sustainLevel: 1 }
     envelope: { attackSeconds: 0.8, releaseSeconds: 2.8 }
-    modulation: { velocityToLevel: 0.3 }
+    filter: { cutoffHz: 3500 }
+    modulation: { velocityToLevel: 0.3, lfo: { rateHz: 0.3, cutoffOctaves: 1, panDepth: 0.5 } }
     effects: [{ type: reverb, wet: 0.42, params: { decaySeconds: 5 } }]
-    level: 1.75
+    level: 1.35
 
   - id: backwards-bloom
     name: Backwards Bloom
@@ -521,13 +524,13 @@ sounds:
     tags: [electric-piano, layered, ballad]
     sources:
       - type: fm
-        index: 1.7
-        indexEnvelope: { decaySeconds: 2 }
+        index: 2.2
+        indexEnvelope: { decaySeconds: 2, sustainLevel: 0.15 }
         velocityToIndex: 0.7
         envelope: { decaySeconds: 4.5 }
       - type: wave
         shape: sawtooth
-        unison: { voiceCount: 2, detuneCents: 9, stereoSpread: 0.9 }
+        unison: { voiceCount: 3, detuneCents: 8, stereoSpread: 0.9 }
         filter: { type: lowpass, cutoffHz: 750 }
         level: 0.5
         envelope: { attackSeconds: 1.1, decaySeconds: 1, sustainLevel: 1 }
@@ -536,7 +539,7 @@ sounds:
     effects:
       - { type: chorus, wet: 0.3, params: { rateHz: 0.5 } }
       - { type: reverb, wet: 0.32, params: { decaySeconds: 3.6 } }
-    level: 0.99
+    level: 1.09
 
   - id: fireflies
     name: Fireflies

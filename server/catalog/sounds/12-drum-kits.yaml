@@ -229,7 +229,7 @@ sounds:
     effects:
       - { type: distortion, wet: 0.5, params: { toneHz: 5500 } }
       - { type: reverb, wet: 0.1, params: { decaySeconds: 0.5, dampingHz: 3000 } }
-    level: 0.83
+    level: 0.84
 
   - id: hexagon-kit
     name: Hexagon Kit
@@ -463,7 +463,7 @@ sounds:
     effects:
       - { type: distortion, wet: 0.75, params: { drive: 0.55, toneHz: 7000 } }
       - { type: reverb, wet: 0.22, params: { decaySeconds: 1.5, dampingHz: 5000 } }
-    level: 0.37
+    level: 0.38
 
   - id: hand-percussion-kit
     name: Hand Percussion Kit

@@ -108,16 +108,15 @@ sounds:
     name: Ocean Surf
     tags: [nature, sea, noise]
     sources:
-      - { type: noise, color: pink, pan: -0.7 }
-      - { type: noise, color: pink, pan: 0.7 }
-      - { type: noise, color: brown, level: 0.8 }
+      - { type: noise, color: pink, pan: -0.7, filter: { type: highpass, cutoffHz: 120 } }
+      - { type: noise, color: pink, pan: 0.7, filter: { type: highpass, cutoffHz: 70 } }
     envelope: { attackSeconds: 1.3, releaseSeconds: 3.5 }
     filter: { cutoffHz: 1300 }
     modulation:
       keyToCutoff: 0.3
       velocityToLevel: 0.3
       lfo: { rateHz: 0.16, cutoffOctaves: 1.8, amplitudeDepth: 0.6 }
-    level: 0.68
+    level: 0.81
 
   - id: rain-on-canvas
     name: Rain on Canvas
@@ -139,19 +138,19 @@ sounds:
     name: Rolling Thunder
     tags: [nature, storm, noise]
     sources:
-      - { type: noise, color: brown, level: 2 }
+      - { type: noise, color: brown, level: 2, filter: { type: highpass, cutoffHz: 40 } }
       - { type: noise, level: 0.7, envelope: { decaySeconds: 0.5 } }
     envelope: { attackSeconds: 0.02, decaySeconds: 7, sustainLevel: 0, releaseSeconds: 4 }
-    filter: { cutoffHz: 210, resonance: 0.2 }
+    filter: { cutoffHz: 300, resonance: 0.2 }
     modulation:
-      filterEnvelope: { amountOctaves: 3.6, decaySeconds: 1.1 }
+      filterEnvelope: { amountOctaves: 3.2, decaySeconds: 1.1 }
       keyToCutoff: 0.3
       velocityToLevel: 0.4
       lfo: { rateHz: 9, shape: random, amplitudeDepth: 0.65 }
     effects:
       - { type: delay, wet: 0.35, params: { timeSeconds: 0.43, feedback: 0.5, toneHz: 700 } }
       - { type: reverb, wet: 0.4, params: { decaySeconds: 5, dampingHz: 1500 } }
-    level: 1.69
+    level: 1.72
 
   - id: dawn-chorus
     name: Dawn Chorus
@@ -205,16 +204,16 @@ sounds:
   - id: cave-drips
     name: Cave Drips
     tags: [nature, water]
-    sources: [{ type: wave, shape: sine, semitones: 24 }]
+    sources: [{ type: wave, shape: sine, semitones: 36 }]
     envelope: { attackSeconds: 0.002, decaySeconds: 0.16, sustainLevel: 0, releaseSeconds: 0.14 }
     modulation:
-      pitchEnvelope: { semitones: -14, decaySeconds: 0.09 }
+      pitchEnvelope: { semitones: -14, decaySeconds: 0.12 }
       lfo: { rateHz: 2.3, shape: random, pitchCents: 500, panDepth: 0.8 }
     groove: { arpeggiatorMode: random, rate: 1/4, swing: 0.4 }
     effects:
       - { type: delay, wet: 0.3, params: { timeSeconds: 0.29, feedback: 0.4 } }
-      - { type: reverb, wet: 0.45, params: { decaySeconds: 4.5, dampingHz: 5000 } }
-    level: 2.74
+      - { type: reverb, wet: 0.3, params: { decaySeconds: 3.5, dampingHz: 5000 } }
+    level: 2.23
 
   - id: laser-zap
     name: Laser Zap
@@ -330,8 +329,8 @@ sounds:
     name: Helicopter
     tags: [vehicle, noise]
     sources:
-      - { type: noise, color: brown, level: 1.6 }
-      - { type: noise, color: pink, level: 0.7 }
+      - { type: noise, color: brown, level: 1.6, filter: { type: highpass, cutoffHz: 50 } }
+      - { type: noise, color: pink, level: 0.7, filter: { type: highpass, cutoffHz: 150 } }
       - { type: wave, shape: sawtooth, semitones: 36, level: 0.012 }
     envelope: { attackSeconds: 0.5, releaseSeconds: 1.5 }
     filter: { cutoffHz: 900, resonance: 0.25 }
@@ -339,7 +338,7 @@ sounds:
       keyToCutoff: 0.4
       velocityToLevel: 0.3
       lfo: { rateHz: 11.5, shape: rampDown, amplitudeDepth: 0.95, cutoffOctaves: 1.4 }
-    level: 1.47
+    level: 1.58
 
   - id: drag-strip
     name: Drag Strip
@@ -351,7 +350,7 @@ sounds:
         semitones: -24
         unison: { voiceCount: 2, detuneCents: 35 }
       - { type: fm, ratio: 0.5, index: 5, semitones: -12, level: 0.6 }
-      - { type: noise, color: brown, level: 0.5 }
+      - { type: noise, color: brown, level: 0.5, filter: { type: highpass, cutoffHz: 60 } }
     envelope: { attackSeconds: 0.08, releaseSeconds: 0.7 }
     filter: { cutoffHz: 1100, resonance: 0.35 }
     modulation:

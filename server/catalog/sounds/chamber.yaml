@@ -8,7 +8,7 @@ sounds:
     envelope: { releaseSeconds: 0.35 }
     filter: { cutoffHz: 12000 }
     effects: &recital-room [{ type: reverb, wet: 0.22, params: { decaySeconds: 2 } }]
-    level: 3
+    level: 3.3
 
   - id: barn-fiddle
     name: Barn Fiddle
@@ -16,7 +16,7 @@ sounds:
     sources: [{ type: sample, sampleSetId: fiddle }]
     envelope: { releaseSeconds: 0.14 }
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 0.8 } }]
-    level: 3
+    level: 3.2
 
   - id: solo-viola
     name: Solo Viola
@@ -26,7 +26,7 @@ sounds:
     filter: { cutoffHz: 9000 }
     modulation: { velocityToCutoffOctaves: 1.5 }
     effects: *recital-room
-    level: 3
+    level: 3.1
 
   - id: solo-cello
     name: Solo Cello
@@ -35,7 +35,7 @@ sounds:
     envelope: { releaseSeconds: 0.55 }
     filter: { cutoffHz: 8000 }
     effects: *recital-room
-    level: 3
+    level: 3.2
 
   - id: arco-bass
     name: Arco Bass
@@ -53,7 +53,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.11
     effects: [{ type: reverb, wet: 0.25, params: { decaySeconds: 2.8 } }]
-    level: 3
+    level: 3.3
 
   - id: con-sordino
     name: Con Sordino
@@ -71,7 +71,7 @@ sounds:
     envelope: { releaseSeconds: 0.5 }
     modulation: { keyToPan: -0.45 }
     effects: *concert-hall
-    level: 3
+    level: 3.1
 
   - id: spiccato-ostinato
     name: Spiccato Ostinato
@@ -81,7 +81,7 @@ sounds:
     filter: { cutoffHz: 5000 }
     groove: { arpeggiatorMode: up, rate: 1/16 }
     effects: [{ type: chorus, wet: 0.3 }, { type: reverb, wet: 0.25 }]
-    level: 3
+    level: 6.5
 
   - id: pizzicato-section
     name: Pizzicato Section
@@ -90,7 +90,7 @@ sounds:
     envelope: { attackSeconds: 0.001, releaseSeconds: 1.2 }
     modulation: { keyToPan: -0.5, velocityToLevel: 0.8 }
     effects: *concert-hall
-    level: 3
+    level: 3.2
 
   - id: pedal-harp
     name: Pedal Harp
@@ -100,7 +100,7 @@ sounds:
     filter: { cutoffHz: 8000 }
     modulation: { keyToDecay: 0.5, keyToPan: 0.4, velocityToCutoffOctaves: 2.2, keyToCutoff: 0.5 }
     effects: *recital-room
-    level: 3
+    level: 3.5
 
   - id: flemish-harpsichord
     name: Flemish Harpsichord
@@ -110,7 +110,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 11, sustainLevel: 0, releaseSeconds: 0.25 }
     modulation: { velocityToLevel: 0.15, keyToDecay: 0.45, keyToPan: 0.3 }
     effects: *recital-room
-    level: 3
+    level: 2.97
 
   - id: buff-stop
     name: Buff Stop
@@ -126,7 +126,7 @@ sounds:
         filterEnvelope: { amountOctaves: 3, decaySeconds: 0.6 },
       }
     effects: [{ type: reverb, wet: 0.12, params: { decaySeconds: 1.2 } }]
-    level: 3
+    level: 4.3
 
   - id: oratorio-choir
     name: Oratorio Choir
@@ -137,7 +137,7 @@ sounds:
     modulation: { keyToPan: -0.4 }
     effects:
       &cathedral [{ type: reverb, wet: 0.4, params: { decaySeconds: 4.5, preDelaySeconds: 0.04 } }]
-    level: 3
+    level: 3.3
 
   - id: evensong
     name: Evensong
@@ -147,7 +147,7 @@ sounds:
     envelope: { attackSeconds: 0.3, releaseSeconds: 1.3 }
     modulation: { keyToPan: -0.4 }
     effects: *cathedral
-    level: 3
+    level: 3.5
 
   - id: plainchant
     name: Plainchant
@@ -156,7 +156,7 @@ sounds:
     sources: [{ type: sample, sampleSetId: basses-oh, semitones: -12 }]
     envelope: { attackSeconds: 0.1, releaseSeconds: 0.6 }
     effects: [{ type: reverb, wet: 0.45, params: { decaySeconds: 7, dampingHz: 3000 } }]
-    level: 3
+    level: 3.2
 
   - id: vocalise
     name: Vocalise
@@ -168,7 +168,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.08
     effects: *concert-hall
-    level: 3
+    level: 3.1
 
   - id: harp-and-halo
     name: Harp and Halo
@@ -185,7 +185,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.25, params: { timeSeconds: 0.48, feedback: 0.5 } }
       - { type: reverb, wet: 0.4, params: { decaySeconds: 6 } }
-    level: 3
+    level: 4.3
 
   - id: falling-violins
     name: Falling Violins
@@ -197,4 +197,4 @@ sounds:
       pitchEnvelope: { semitones: 19, decaySeconds: 12 }
       lfo: { shape: random, rateHz: 7, pitchCents: 40 }
     effects: *cathedral
-    level: 3
+    level: 3.2

@@ -95,22 +95,26 @@ sounds:
     tags: [bass, drum-and-bass, fm]
     sources:
       - type: fm
-        ratio: 0.5
-        index: 7
-        indexEnvelope: { attackSeconds: 0.22, decaySeconds: 1.2, sustainLevel: 0.3 }
-        keyToIndex: 0.1
+        ratio: 2
+        index: 9
+        indexEnvelope: { attackSeconds: 0.22, decaySeconds: 1.2, sustainLevel: 0.4 }
+        keyToIndex: 0.3
         velocityToIndex: 0.2
+      - type: wave
+        shape: sawtooth
+        unison: { voiceCount: 2, detuneCents: 18 }
         filter: { type: highpass, cutoffHz: 250 }
-      - { type: wave, shape: sine, level: 0.9 }
+        level: 0.7
+      - { type: wave, shape: sine, level: 0.8 }
     envelope: { releaseSeconds: 0.08 }
-    filter: { cutoffHz: 2200, resonance: 0.6 }
-    modulation: { velocityToLevel: 0.2, lfo: { rateHz: 3, shape: triangle, cutoffOctaves: 1.2 } }
+    filter: { cutoffHz: 1700, resonance: 0.6 }
+    modulation: { velocityToLevel: 0.2, lfo: { rateHz: 3, shape: triangle, cutoffOctaves: 1.4 } }
     voiceMode: mono
     glideSeconds: 0.06
     effects:
       - { type: distortion, wet: 0.7, params: { drive: 0.55 } }
       - { type: chorus, wet: 0.25, params: { rateHz: 0.4 } }
-    level: 0.65
+    level: 0.4
 
   - id: bouncing-donk
     name: Bouncing Donk
@@ -215,7 +219,8 @@ sounds:
     tags: [plucked, modular, metallic]
     sources:
       - type: harmonics
-        amplitudes: [1, 0, 0.8, 0, 0.7, 0, 0.6, 0, 0.5, 0, 0.45, 0, 0.4, 0, 0.3, 0, 0.25, 0, 0.2, 0, 0.15]
+        amplitudes:
+          [1, 0, 0.8, 0, 0.7, 0, 0.6, 0, 0.5, 0, 0.45, 0, 0.4, 0, 0.3, 0, 0.25, 0, 0.2, 0, 0.15]
       - { type: noise, level: 0.6, envelope: { decaySeconds: 0.04 } }
     envelope: { attackSeconds: 0.002, decaySeconds: 3.4, sustainLevel: 0, releaseSeconds: 1.4 }
     filter: { cutoffHz: 700 }
@@ -309,8 +314,8 @@ sounds:
       - { type: reverb, wet: 0.3, params: { decaySeconds: 4, dampingHz: 3000 } }
     level: 0.47
 
-  - id: krell-laboratory
-    name: Krell Laboratory
+  - id: alien-laboratory
+    name: Alien Laboratory
     category: fx
     tags: [sci-fi, generative, modular]
     sources:

@@ -15,7 +15,7 @@ sounds:
       keyToPan: 0.35
       filterEnvelope: { amountOctaves: 2.2, decaySeconds: 22 }
     effects: [{ type: reverb, wet: 0.14, params: { decaySeconds: 1.8 } }]
-    level: 3
+    level: 3.9
 
   - id: piano-and-pad
     name: Piano and Pad
@@ -30,7 +30,7 @@ sounds:
         filter: { type: lowpass, cutoffHz: 900, keyToCutoff: 0.5 }
     envelope: { attackSeconds: 0.001, releaseSeconds: 1.8 }
     effects: [{ type: reverb, wet: 0.3, params: { decaySeconds: 3.6 } }]
-    level: 3
+    level: 3.9
 
   - id: house-piano
     name: House Piano
@@ -52,7 +52,7 @@ sounds:
     effects:
       - { type: compressor, wet: 1, params: { thresholdDb: -34, ratio: 5, makeupDb: 8 } }
       - { type: chorus, wet: 0.2 }
-    level: 3
+    level: 1.43
 
   - id: string-orchestra
     name: String Orchestra
@@ -63,7 +63,7 @@ sounds:
     filter: { cutoffHz: 11000 }
     modulation: { velocityToCutoffOctaves: 2, keyToPan: -0.45 }
     effects: [{ type: reverb, wet: 0.3, params: { decaySeconds: 2.6 } }]
-    level: 3
+    level: 3.1
 
   - id: classical-guitar
     name: Classical Guitar
@@ -73,7 +73,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 9, sustainLevel: 0, releaseSeconds: 0.3 }
     modulation: { keyToDecay: 0.4, velocityToLevel: 0.8 }
     effects: [{ type: reverb, wet: 0.15, params: { decaySeconds: 1.5 } }]
-    level: 3
+    level: 3.8
 
   - id: session-bass
     name: Session Bass
@@ -82,7 +82,7 @@ sounds:
     sources: [{ type: sample, sampleSetId: finger-bass }]
     envelope: { attackSeconds: 0.001, decaySeconds: 15, sustainLevel: 0, releaseSeconds: 0.1 }
     modulation: { keyToDecay: 0.3, velocityToLevel: 0.55 }
-    level: 3
+    level: 3.2
 
   - id: concert-flute
     name: Concert Flute

@@ -8,7 +8,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 13, sustainLevel: 0, releaseSeconds: 0.5 }
     modulation: { keyToDecay: 0.4, keyToPan: 0.45, lfo: { rateHz: 4.4, amplitudeDepth: 0.45 } }
     effects: &stage [{ type: reverb, wet: 0.18, params: { decaySeconds: 1.8 } }]
-    level: 3
+    level: 4.2
 
   - id: bowed-bars
     name: Bowed Bars
@@ -19,7 +19,7 @@ sounds:
       - { type: noise, level: 0.05, filter: { cutoffHz: 2093, resonance: 0.9, keyToCutoff: 1 } }
     envelope: { attackSeconds: 0.9, releaseSeconds: 5 }
     effects: &long-hall [{ type: reverb, wet: 0.35, params: { decaySeconds: 5 } }]
-    level: 3
+    level: 4.5
 
   - id: rosewood-marimba
     name: Rosewood Marimba
@@ -28,7 +28,7 @@ sounds:
     envelope: &undamped { attackSeconds: 0.001, releaseSeconds: 6 }
     modulation: { keyToPan: 0.5, velocityToLevel: 0.8 }
     effects: *stage
-    level: 3
+    level: 3.6
 
   - id: marimba-canon
     name: Marimba Canon
@@ -38,7 +38,7 @@ sounds:
     groove: { arpeggiatorMode: down, rate: 1/8T }
     modulation: { keyToPan: 0.8 }
     effects: [{ type: delay, wet: 0.35, params: { timeSeconds: 0.25, feedback: 0.3 } }]
-    level: 3
+    level: 2.47
 
   - id: pit-xylophone
     name: Pit Xylophone
@@ -48,7 +48,7 @@ sounds:
     filter: { cutoffHz: 16000 }
     modulation: { keyToPan: 0.4, velocityToCutoffOctaves: 2 }
     effects: *stage
-    level: 3
+    level: 2.74
 
   - id: orchestra-bells
     name: Orchestra Bells
@@ -57,7 +57,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 8, sustainLevel: 0, releaseSeconds: 4 }
     modulation: { keyToDecay: 0.3, keyToPan: 0.3 }
     effects: *stage
-    level: 3
+    level: 3.6
 
   - id: sugar-plum-celesta
     name: Sugar Plum Celesta
@@ -66,7 +66,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 6, sustainLevel: 0, releaseSeconds: 0.6 }
     modulation: { keyToDecay: 0.3, keyToPan: 0.3 }
     effects: [{ type: reverb, wet: 0.28, params: { decaySeconds: 2.6 } }]
-    level: 3
+    level: 3.8
 
   - id: clockwork-comb
     name: Clockwork Comb
@@ -75,7 +75,7 @@ sounds:
     envelope: *undamped
     modulation: { velocityToLevel: 0.3 }
     effects: [{ type: reverb, wet: 0.14, params: { decaySeconds: 0.6 } }]
-    level: 3
+    level: 2.91
 
   - id: gourd-kalimba
     name: Gourd Kalimba
@@ -85,7 +85,7 @@ sounds:
     filter: { cutoffHz: 14000 }
     modulation: { velocityToCutoffOctaves: 2 }
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 1 } }]
-    level: 3
+    level: 3.4
 
   - id: tenor-pan
     name: Tenor Pan
@@ -93,7 +93,7 @@ sounds:
     sources: [{ type: sample, sampleSetId: steel-pan }]
     envelope: *undamped
     effects: *stage
-    level: 3
+    level: 2.69
 
   - id: handpan
     name: Handpan
@@ -103,7 +103,7 @@ sounds:
     filter: { cutoffHz: 6000 }
     modulation: { velocityToCutoffOctaves: 2.5, velocityToLevel: 0.8 }
     effects: [{ type: reverb, wet: 0.25, params: { decaySeconds: 3 } }]
-    level: 3
+    level: 3.6
 
   - id: symphonic-chimes
     name: Symphonic Chimes
@@ -118,7 +118,7 @@ sounds:
         filterEnvelope: { amountOctaves: 3, decaySeconds: 20 },
       }
     effects: *stage
-    level: 3
+    level: 3.7
 
   - id: belfry
     name: Belfry
@@ -129,7 +129,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.14, params: { timeSeconds: 0.42, feedback: 0.15, toneHz: 1800 } }
       - { type: reverb, wet: 0.25, params: { decaySeconds: 3.5 } }
-    level: 3
+    level: 3.4
 
   - id: bronze-gangsa
     name: Bronze Gangsa
@@ -139,7 +139,7 @@ sounds:
     filter: { cutoffHz: 14000 }
     modulation: { keyToPan: 0.5, velocityToCutoffOctaves: 2 }
     effects: *stage
-    level: 3
+    level: 3.7
 
   - id: temple-bowls
     name: Temple Bowls
@@ -149,7 +149,7 @@ sounds:
     envelope: { attackSeconds: 0.002, decaySeconds: 30, sustainLevel: 0, releaseSeconds: 10 }
     modulation: { lfo: { rateHz: 0.3, panDepth: 0.5 } }
     effects: *long-hall
-    level: 3
+    level: 2.9
 
   - id: kettledrums
     name: Kettledrums
@@ -160,7 +160,7 @@ sounds:
     modulation:
       { velocityToLevel: 0.9, keyToPan: 0.5, pitchEnvelope: { semitones: 0.5, decaySeconds: 0.6 } }
     effects: [{ type: reverb, wet: 0.28, params: { decaySeconds: 2.4 } }]
-    level: 3
+    level: 3.3
 
   - id: great-tam-tam
     name: Great Tam-Tam
@@ -175,7 +175,7 @@ sounds:
         filterEnvelope: { amountOctaves: 4.5, attackSeconds: 0.5, decaySeconds: 26 },
       }
     effects: *long-hall
-    level: 3
+    level: 4.4
 
   - id: sunken-bell
     name: Sunken Bell
@@ -192,4 +192,4 @@ sounds:
         { type: chorus, wet: 0.5 },
         { type: reverb, wet: 0.5, params: { decaySeconds: 8, dampingHz: 1500 } },
       ]
-    level: 3
+    level: 7.8

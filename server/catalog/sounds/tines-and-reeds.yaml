@@ -14,7 +14,7 @@ sounds:
       }
     modulation: { keyToDecay: 0.5, velocityToLevel: 0.75 }
     effects: [{ type: reverb, wet: 0.08, params: { decaySeconds: 1.1 } }]
-    level: 3
+    level: 3.5
 
   - id: midnight-suitcase
     name: Midnight Suitcase
@@ -28,7 +28,7 @@ sounds:
       velocityToCutoffOctaves: 1.5
       lfo: { shape: triangle, rateHz: 3.4, panDepth: 0.9, amplitudeDepth: 0.25 }
     effects: [{ type: reverb, wet: 0.25, params: { decaySeconds: 2.8, dampingHz: 3500 } }]
-    level: 3
+    level: 3.6
 
   - id: fusion-tines
     name: Fusion Tines
@@ -40,7 +40,7 @@ sounds:
     effects:
       - { type: distortion, wet: 0.9, params: { drive: 0.65, toneHz: 3800 } }
       - { type: delay, wet: 0.22, params: { timeSeconds: 0.29, feedback: 0.4, toneHz: 2200 } }
-    level: 3
+    level: 1.19
 
   - id: west-coast-bells
     name: West Coast Bells
@@ -51,7 +51,7 @@ sounds:
     effects:
       - { type: chorus, wet: 0.45, params: { rateHz: 0.6, depth: 0.6 } }
       - { type: reverb, wet: 0.18 }
-    level: 3
+    level: 3.3
 
   - id: tine-key-bass
     name: Tine Key Bass
@@ -62,7 +62,7 @@ sounds:
     envelope: { <<: *tine-envelope, decaySeconds: 6, releaseSeconds: 0.08 }
     filter: { cutoffHz: 1400 }
     modulation: { velocityToLevel: 0.5, velocityToCutoffOctaves: 1.5 }
-    level: 3
+    level: 3.4
 
   - id: rewound-tines
     name: Rewound Tines
@@ -79,7 +79,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.4, params: { timeSeconds: 0.62, feedback: 0.6 } }
       - { type: reverb, wet: 0.35, params: { decaySeconds: 5 } }
-    level: 3
+    level: 5.4
 
   - id: memphis-reeds
     name: Memphis Reeds
@@ -88,7 +88,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 11, sustainLevel: 0, releaseSeconds: 0.12 }
     modulation:
       { keyToDecay: 0.5, velocityToLevel: 0.75, lfo: { rateHz: 5.6, amplitudeDepth: 0.4 } }
-    level: 3
+    level: 4.1
 
   - id: cassette-reeds
     name: Cassette Reeds
@@ -102,7 +102,7 @@ sounds:
     effects:
       - { type: compressor, wet: 1, params: { thresholdDb: -38, ratio: 6, makeupDb: 10 } }
       - { type: reverb, wet: 0.2, params: { dampingHz: 2000 } }
-    level: 3
+    level: 1.47
 
   - id: bridge-pickup-clav
     name: Bridge Pickup Clav
@@ -116,7 +116,7 @@ sounds:
         releaseSeconds: 0.05,
       }
     modulation: { keyToDecay: 0.4, velocityToLevel: 0.6 }
-    level: 3
+    level: 3.7
 
   - id: talking-clav
     name: Talking Clav
@@ -129,7 +129,7 @@ sounds:
       keyToCutoff: 0.4
       filterEnvelope: { amountOctaves: 2.4, attackSeconds: 0.07, decaySeconds: 1.1 }
     effects: [{ type: distortion, wet: 0.35, params: { drive: 0.3 } }]
-    level: 3
+    level: 5.1
 
   - id: skank-clav
     name: Skank Clav
@@ -139,7 +139,7 @@ sounds:
     filter: { type: highpass, cutoffHz: 420 }
     effects:
       [{ type: delay, wet: 0.35, params: { timeSeconds: 0.31, feedback: 0.55, toneHz: 1800 } }]
-    level: 3
+    level: 7.1
 
   - id: felt-piano
     name: Felt Piano
@@ -148,7 +148,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 15, sustainLevel: 0, releaseSeconds: 0.5 }
     modulation: { keyToDecay: 0.55, keyToPan: 0.45 }
     effects: [{ type: reverb, wet: 0.2, params: { decaySeconds: 2.4, dampingHz: 3000 } }]
-    level: 3
+    level: 3.6
 
   - id: snowed-in
     name: Snowed In
@@ -167,7 +167,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.45, params: { timeSeconds: 0.75, feedback: 0.65, toneHz: 2500 } }
       - { type: reverb, wet: 0.65, params: { decaySeconds: 10 } }
-    level: 3
+    level: 5.5
 
   - id: parlour-upright
     name: Parlour Upright
@@ -190,7 +190,7 @@ sounds:
         keyToCutoff: 0.4,
       }
     effects: [{ type: reverb, wet: 0.12, params: { decaySeconds: 0.7 } }]
-    level: 3
+    level: 3.8
 
   - id: saloon-tack
     name: Saloon Tack
@@ -200,7 +200,7 @@ sounds:
     filter: { cutoffHz: 16000 }
     modulation: { keyToDecay: 0.55, keyToPan: 0.25, velocityToCutoffOctaves: 2 }
     effects: [{ type: reverb, wet: 0.16, params: { decaySeconds: 0.9 } }]
-    level: 3
+    level: 3.4
 
   - id: touring-grand
     name: Touring Grand
@@ -209,7 +209,7 @@ sounds:
     envelope: { attackSeconds: 0.001, decaySeconds: 18, sustainLevel: 0, releaseSeconds: 0.22 }
     modulation: { keyToDecay: 0.55 }
     effects: [{ type: chorus, wet: 0.35, params: { rateHz: 0.9, depth: 0.4 } }]
-    level: 3
+    level: 3.5
 
   - id: pump-harmonium
     name: Pump Harmonium
@@ -221,7 +221,7 @@ sounds:
     filter: { cutoffHz: 2600 }
     modulation: { velocityToLevel: 0.2, lfo: { rateHz: 0.7, amplitudeDepth: 0.15 } }
     effects: [{ type: reverb, wet: 0.15, params: { decaySeconds: 1.3 } }]
-    level: 3
+    level: 2.15
 
   - id: bal-musette
     name: Bal Musette
@@ -239,4 +239,4 @@ sounds:
     filter: { cutoffHz: 9000 }
     modulation: { velocityToLevel: 0.4 }
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 1 } }]
-    level: 3
+    level: 1.89

@@ -10,7 +10,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.18, params: { timeSeconds: 0.4 } }
       - { type: reverb, wet: 0.3, params: { decaySeconds: 3.2 } }
-    level: 3
+    level: 4.2
 
   - id: shakuhachi
     name: Shakuhachi
@@ -22,7 +22,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.05
     effects: &hall [{ type: reverb, wet: 0.27, params: { decaySeconds: 2.6 } }]
-    level: 3
+    level: 3.2
 
   - id: pearwood-recorder
     name: Pearwood Recorder
@@ -31,7 +31,7 @@ sounds:
     envelope: { releaseSeconds: 0.08 }
     modulation: { velocityToLevel: 0.35, breathToCutoffOctaves: 0.5 }
     effects: &room [{ type: reverb, wet: 0.16, params: { decaySeconds: 1.4 } }]
-    level: 3
+    level: 2.41
 
   - id: blackwood-clarinet
     name: Blackwood Clarinet
@@ -40,7 +40,7 @@ sounds:
     envelope: &tongued { releaseSeconds: 0.12 }
     filter: { cutoffHz: 7000 }
     effects: *room
-    level: 3
+    level: 3.1
 
   - id: principal-oboe
     name: Principal Oboe
@@ -50,7 +50,7 @@ sounds:
     filter: { cutoffHz: 9000 }
     modulation: { velocityToCutoffOctaves: 1.5 }
     effects: *hall
-    level: 3
+    level: 3.3
 
   - id: bassoon
     name: Bassoon
@@ -60,7 +60,7 @@ sounds:
     filter: { cutoffHz: 5000 }
     modulation: { velocityToCutoffOctaves: 1.5 }
     effects: *room
-    level: 3
+    level: 3.2
 
   - id: apricot-duduk
     name: Apricot Duduk
@@ -72,7 +72,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.12
     effects: [{ type: reverb, wet: 0.36, params: { decaySeconds: 5 } }]
-    level: 3
+    level: 3.2
 
   - id: bebop-alto
     name: Bebop Alto
@@ -83,7 +83,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.015
     effects: *room
-    level: 3
+    level: 3.1
 
   - id: last-orders-tenor
     name: Last Orders Tenor
@@ -99,7 +99,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.03
     effects: *hall
-    level: 3
+    level: 3.4
 
   - id: chicago-harmonica
     name: Chicago Harmonica
@@ -110,7 +110,7 @@ sounds:
     effects:
       - { type: distortion, wet: 0.6, params: { drive: 0.45, toneHz: 3500 } }
       - { type: delay, wet: 0.2, params: { timeSeconds: 0.11, feedback: 0.1 } }
-    level: 3
+    level: 3.2
 
   - id: lead-trumpet
     name: Lead Trumpet
@@ -120,7 +120,7 @@ sounds:
     filter: { cutoffHz: 10000 }
     modulation: { breathToCutoffOctaves: 3.5 }
     effects: *hall
-    level: 3
+    level: 3.3
 
   - id: harmon-mute
     name: Harmon Mute
@@ -130,7 +130,7 @@ sounds:
     filter: { cutoffHz: 13000 }
     modulation: { velocityToCutoffOctaves: 1.5 }
     effects: *hall
-    level: 3
+    level: 3.5
 
   - id: plunger-trombone
     name: Plunger Trombone
@@ -147,7 +147,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.06
     effects: *room
-    level: 3
+    level: 4.2
 
   - id: velvet-flugelhorn
     name: Velvet Flugelhorn
@@ -156,7 +156,7 @@ sounds:
     envelope: { releaseSeconds: 0.2 }
     filter: { cutoffHz: 6000 }
     effects: *hall
-    level: 3
+    level: 3.1
 
   - id: slide-trombone
     name: Slide Trombone
@@ -168,7 +168,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.14
     effects: *room
-    level: 3
+    level: 3.2
 
   - id: street-tuba
     name: Street Tuba
@@ -177,7 +177,7 @@ sounds:
     envelope: { decaySeconds: 1, sustainLevel: 0.7, releaseSeconds: 0.12 }
     filter: { cutoffHz: 3000 }
     modulation: { velocityToCutoffOctaves: 2.5 }
-    level: 3
+    level: 4.1
 
   - id: horn-chorale
     name: Horn Chorale
@@ -186,7 +186,7 @@ sounds:
     envelope: { attackSeconds: 0.03, releaseSeconds: 0.45 }
     filter: { cutoffHz: 5000 }
     effects: [{ type: reverb, wet: 0.38, params: { decaySeconds: 3, dampingHz: 3500 } }]
-    level: 3
+    level: 3.3
 
   - id: soul-revue-horns
     name: Soul Revue Horns
@@ -195,7 +195,7 @@ sounds:
     envelope: { decaySeconds: 0.9, sustainLevel: 0.7, releaseSeconds: 0.12 }
     modulation: { keyToPan: 0.4 }
     effects: *room
-    level: 3
+    level: 4.4
 
   - id: sforzando-swell
     name: Sforzando Swell
@@ -216,4 +216,4 @@ sounds:
         filterEnvelope: { amountOctaves: 3.5, attackSeconds: 3.5, sustainLevel: 1 },
       }
     effects: *hall
-    level: 3
+    level: 7.8

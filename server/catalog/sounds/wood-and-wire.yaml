@@ -9,7 +9,7 @@ sounds:
       &ringing { attackSeconds: 0.001, decaySeconds: 11, sustainLevel: 0, releaseSeconds: 0.3 }
     modulation: { keyToDecay: 0.4, keyToPan: 0.2 }
     effects: &room [{ type: reverb, wet: 0.13, params: { decaySeconds: 1.3 } }]
-    level: 3
+    level: 3.6
 
   - id: canyon-twelve-string
     name: Canyon Twelve-String
@@ -19,7 +19,7 @@ sounds:
     filter: { cutoffHz: 16000 }
     modulation: { keyToDecay: 0.4, keyToPan: 0.3, velocityToCutoffOctaves: 2 }
     effects: [{ type: reverb, wet: 0.22, params: { decaySeconds: 2.2 } }]
-    level: 3
+    level: 3.6
 
   - id: surf-twang
     name: Surf Twang
@@ -35,7 +35,7 @@ sounds:
           params: { decaySeconds: 2, dampingHz: 4000, preDelaySeconds: 0.035 },
         },
       ]
-    level: 3
+    level: 4.3
 
   - id: palm-mute
     name: Palm Mute
@@ -50,7 +50,7 @@ sounds:
         filterEnvelope: { amountOctaves: 3, decaySeconds: 0.25 },
       }
     effects: [{ type: distortion, wet: 0.5, params: { drive: 0.4, toneHz: 4000 } }]
-    level: 3
+    level: 5.3
 
   - id: full-stack
     name: Full Stack
@@ -70,7 +70,7 @@ sounds:
     effects:
       - { type: distortion, wet: 1, params: { drive: 0.9, toneHz: 3400 } }
       - { type: delay, wet: 0.2, params: { timeSeconds: 0.38, toneHz: 2500 } }
-    level: 3
+    level: 0.34
 
   - id: pedal-steel-swell
     name: Pedal Steel Swell
@@ -83,7 +83,7 @@ sounds:
         lfo: { rateHz: 5, pitchCents: 7, delaySeconds: 0.8 },
       }
     effects: [{ type: reverb, wet: 0.3, params: { decaySeconds: 3 } }]
-    level: 3
+    level: 5.5
 
   - id: jazz-box
     name: Jazz Box
@@ -93,7 +93,7 @@ sounds:
     filter: { cutoffHz: 4500 }
     modulation: { keyToDecay: 0.3, velocityToCutoffOctaves: 2 }
     effects: *room
-    level: 3
+    level: 3.6
 
   - id: walking-upright
     name: Walking Upright
@@ -102,7 +102,7 @@ sounds:
     envelope: { <<: *ringing, decaySeconds: 6, releaseSeconds: 0.16 }
     modulation: { keyToDecay: 0.3, pitchEnvelope: { semitones: 0.15, decaySeconds: 0.25 } }
     effects: [{ type: reverb, wet: 0.07, params: { decaySeconds: 0.7 } }]
-    level: 3
+    level: 3.3
 
   - id: thumb-and-pop
     name: Thumb and Pop
@@ -111,7 +111,7 @@ sounds:
     envelope: { <<: *ringing, decaySeconds: 9, releaseSeconds: 0.06 }
     modulation: { velocityToLevel: 0.5 }
     effects: [{ type: compressor, wet: 1, params: { thresholdDb: -26, ratio: 3, makeupDb: 3 } }]
-    level: 3
+    level: 2.47
 
   - id: singing-fretless
     name: Singing Fretless
@@ -128,7 +128,7 @@ sounds:
     voiceMode: mono
     glideSeconds: 0.08
     effects: [{ type: chorus, wet: 0.3, params: { rateHz: 0.5 } }]
-    level: 3
+    level: 4.8
 
   - id: bluegrass-banjo
     name: Bluegrass Banjo
@@ -136,7 +136,7 @@ sounds:
     sources: [{ type: sample, sampleSetId: banjo }]
     envelope: { attackSeconds: 0.001, releaseSeconds: 0.7 }
     effects: *room
-    level: 3
+    level: 5.6
 
   - id: neapolitan-mandolin
     name: Neapolitan Mandolin
@@ -145,7 +145,7 @@ sounds:
     envelope: { <<: *ringing, decaySeconds: 6, releaseSeconds: 0.35 }
     groove: { arpeggiatorMode: up, rate: 1/16T }
     effects: *room
-    level: 3
+    level: 2.42
 
   - id: silk-koto
     name: Silk Koto
@@ -160,7 +160,7 @@ sounds:
         pitchEnvelope: { semitones: 0.25, decaySeconds: 0.25 },
       }
     effects: &hall [{ type: reverb, wet: 0.22, params: { decaySeconds: 2.4 } }]
-    level: 3
+    level: 4.6
 
   - id: cimbalom
     name: Cimbalom
@@ -170,4 +170,4 @@ sounds:
     filter: { cutoffHz: 13000 }
     modulation: { velocityToCutoffOctaves: 2.2, keyToDecay: 0.3, keyToPan: 0.4 }
     effects: *hall
-    level: 3
+    level: 3.8
