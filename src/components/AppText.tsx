@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { typography, useColors, type TextVariant } from '../theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextTone = 'primary' | 'secondary' | 'disabled';
 
@@ -17,6 +18,11 @@ export interface AppTextProps extends TextProps {
   tone?: TextTone;
 }
 
+function AlertText(textProps: TextProps): ReactElement {
+  useAnnouncement(Children.toArray(textProps.children).join(''));
+  return <Text {...textProps} />;
+}
+
 export function AppText({
   variant = 'body',
   tone = 'primary',
@@ -24,8 +30,9 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const color = useColors()[TONE_COLOR_NAMES[tone]];
+  const TextComponent = textProps.role === 'alert' ? AlertText : Text;
   return (
-    <Text
+    <TextComponent
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[typography[variant], { color }, style]}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { InvertedTheme, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { ActionGroup, TextAction, type Action } from './TextAction';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   title: string;
@@ -20,6 +21,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(title);
   return (
     <View
       role="alert"

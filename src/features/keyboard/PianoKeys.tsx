@@ -80,7 +80,7 @@ export function PianoKeys({ firstNote, height }: PianoKeysProps): ReactElement {
         aria-label="Keyboard"
         collapsable={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.keys, { height }]}
+        style={{ height }}
       >
         {keyFrames.map(frame => (
           <PianoKey
@@ -106,6 +106,5 @@ export function PianoKeys({ firstNote, height }: PianoKeysProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  keys: { flex: 1 },
   firstNoteLabel: { position: 'absolute', left: 10, bottom: spacing.xs, pointerEvents: 'none' },
 });

@@ -99,7 +99,7 @@ export function SlotRow({
             <AppText
               variant="subheading"
               tone={preset && !unavailableReason ? 'primary' : 'secondary'}
-              numberOfLines={1}
+              numberOfLines={preset ? 1 : 2}
             >
               {name}
             </AppText>

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Image, View, type ImageURISource } from 'react-native';
 import { useColors } from '../../theme';
 import type { SoundCurve } from './curveGeometry';
-import { getCachedImage, getImageKey, requestImage } from './curveImageCache';
+import { getCachedImage, requestImage } from './curveImageCache';
 
 interface CurveImageProps {
   curve: SoundCurve;
@@ -13,18 +13,19 @@ interface CurveImageProps {
 /** A cached bitmap of `curve`, tinted by the theme. */
 export function CurveImage({ curve, size, isMuted }: CurveImageProps): ReactElement {
   const colors = useColors();
-  const key = getImageKey(curve, size);
-  const [loadedImage, setLoadedImage] = useState<{ key: string; source: ImageURISource } | null>(
+  const [lastImage, setLastImage] = useState<{ curve: SoundCurve; source: ImageURISource } | null>(
     null,
   );
-  // A recycled list cell keeps the state of the previous sound, so the key must match.
-  const source = loadedImage?.key === key ? loadedImage.source : getCachedImage(key);
+  const cachedSource = getCachedImage(curve, size);
+  // After a resize, the last image is scaled until the new one is ready. A recycled list cell
+  // keeps the state of another sound, so the curve must match.
+  const source = cachedSource ?? (lastImage?.curve === curve ? lastImage.source : undefined);
 
   useEffect(() => {
-    if (!source) {
-      return requestImage({ curve, size, onLoad: image => setLoadedImage({ key, source: image }) });
+    if (!cachedSource) {
+      return requestImage({ curve, size, onLoad: image => setLastImage({ curve, source: image }) });
     }
-  }, [curve, size, key, source]);
+  }, [curve, size, cachedSource]);
 
   const style = { width: size, height: size };
   if (!source) {

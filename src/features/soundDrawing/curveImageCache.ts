@@ -40,12 +40,12 @@ function rasterizeCurve(curve: SoundCurve, size: number, pixelRatio: number): st
   });
 }
 
-export function getImageKey(curve: SoundCurve, size: number): string {
+function getImageKey(curve: SoundCurve, size: number): string {
   return JSON.stringify([curve, size]);
 }
 
-export function getCachedImage(key: string): ImageURISource | undefined {
-  return cachedImages.get(key);
+export function getCachedImage(curve: SoundCurve, size: number): ImageURISource | undefined {
+  return cachedImages.get(getImageKey(curve, size));
 }
 
 async function loadImage({ curve, size }: ImageRequest): Promise<ImageURISource> {
