@@ -6,6 +6,7 @@ import re
 import socket
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -36,13 +37,14 @@ class MailSink:
         self._on_mail = on_mail
 
     @contextmanager
-    def serve(self) -> Iterator[None]:
+    def serve(self, **controller_options: Any) -> Iterator[None]:
         controller = Controller(
             self,
             hostname=LOOPBACK_HOST,
             port=self.port,
             server_hostname="localhost",
             ready_timeout=START_TIMEOUT_SECONDS,
+            **controller_options,
         )
         controller.start()
         try:

@@ -58,6 +58,14 @@ class Settings(StorageSettings):
             )
         return secret_key
 
+    @field_validator("smtp_username", "smtp_password", mode="before")
+    @classmethod
+    def check_smtp_credential(cls, credential: object) -> object:
+        """smtplib fails on other text, with an exception that holds the password."""
+        if isinstance(credential, str) and not credential.isascii():
+            raise ValueError("must be ASCII")
+        return credential
+
     @model_validator(mode="after")
     def check_paired_settings(self) -> Self:
         for first, second in [

@@ -1,5 +1,6 @@
 import logging
 import re
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import func, select, update
@@ -7,7 +8,7 @@ from sqlalchemy import func, select, update
 from dev.mail_sink import find_free_port
 from tests.support.api import EMAIL, reset_password, sign_in, sign_up, verify_email
 from tests.support.builders import PASSWORD
-from versine.accounts.email_codes import store_code_request
+from versine.accounts.email_codes import CODE_LIFETIME, store_code_request
 from versine.accounts.models import AuthSession, CodePurpose, EmailCode
 
 
@@ -39,6 +40,19 @@ def test_a_failed_delivery_waits_before_its_retry(inbox, run_task):
     run_task("retry_code_mail")
 
     assert inbox == []
+
+
+@pytest.mark.usefixtures("failed_delivery")
+def test_a_code_that_is_delivered_late_has_its_whole_lifetime(session_factory, run_task):
+    skip_retry_delay(session_factory)
+    with session_factory.begin() as session:
+        session.execute(update(EmailCode).values(expires_at=func.now() + timedelta(minutes=1)))
+    retried_at = datetime.now(UTC)
+
+    run_task("retry_code_mail")
+
+    with session_factory() as session:
+        assert session.scalar(select(EmailCode.expires_at)) >= retried_at + CODE_LIFETIME
 
 
 def test_a_request_whose_task_was_lost_is_sent(inbox, session_factory, run_task):

@@ -33,6 +33,13 @@ def test_code_requests_for_one_address_are_limited(client):
     assert 0 < int(response.headers["Retry-After"]) <= 3600
 
 
+def test_an_address_with_an_account_has_the_same_limit(client, create_user):
+    create_user(EMAIL)
+    exhaust_code_requests(client)
+
+    assert get_error(request_reset(client)) == (429, "rate_limited")
+
+
 def test_a_limit_ends_with_its_window(client, session_factory):
     exhaust_code_requests(client)
     with session_factory.begin() as session:

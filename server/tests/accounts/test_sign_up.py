@@ -97,10 +97,13 @@ def test_a_code_works_only_for_its_address(client, inbox):
     assert get_error(verify_email(client, code, "grace@example.com")) == (400, "invalid_code")
 
 
-def test_a_code_may_be_typed_with_spaces(client, inbox):
+@pytest.mark.parametrize(
+    "template", [" {} {} ", "{}-{}", "\u200b{}{}.", "Enter this code in Versine to finish: {}{}"]
+)
+def test_only_the_digits_of_a_code_count(client, inbox, template):
     code = request_code(client, inbox)
 
-    assert verify_email(client, f" {code[:3]} {code[3:]} ").status_code == 200
+    assert verify_email(client, template.format(code[:3], code[3:])).status_code == 200
 
 
 def test_a_code_is_stored_hashed(client, inbox, session_factory):

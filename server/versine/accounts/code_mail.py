@@ -82,8 +82,11 @@ def send_code_mail(
             return
 
     with session_factory.begin() as session:
+        # The lifetime that the message states starts now, however late the delivery was.
         session.execute(
-            update(EmailCode).where(EmailCode.id == email_code_id).values(send_after=None)
+            update(EmailCode)
+            .where(EmailCode.id == email_code_id)
+            .values(send_after=None, expires_at=func.now() + CODE_LIFETIME)
         )
 
 

@@ -26,8 +26,8 @@ def normalize_email(email: str) -> str:
 
 
 def normalize_code(code: str) -> str:
-    """Drops the spaces and hyphens that typing or pasting adds, and folds full-width digits."""
-    return re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", code))
+    """Keeps only the digits, as the app's check does. Full-width digits count."""
+    return re.sub(r"[^0-9]", "", unicodedata.normalize("NFKC", code))
 
 
 EmailAddress = Annotated[
@@ -35,7 +35,7 @@ EmailAddress = Annotated[
     Field(max_length=320, examples=["ada@example.com"], json_schema_extra={"format": "email"}),
     AfterValidator(normalize_email),
 ]
-Code = Annotated[str, Field(max_length=32, examples=["123456"]), AfterValidator(normalize_code)]
+Code = Annotated[str, Field(max_length=320, examples=["123456"]), AfterValidator(normalize_code)]
 
 
 class CodeRequest(ApiModel):
