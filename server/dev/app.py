@@ -44,10 +44,9 @@ def create_dev_router(mail_sink: MailSink) -> APIRouter:
     def refund_purchase(request: RefundRequest, session_factory: SessionFactoryDependency) -> None:
         """Refunds a fake receipt, whichever store it was submitted to."""
         refund = RevocationChange(is_revoked=True, changed_at=datetime.now(UTC))
-        with session_factory.begin() as session:
-            for store in Store:
-                transaction = FAKE_STORES.get_verifier(store).verify_receipt(request.receipt)
-                record_notification(session, replace(transaction, revocation_change=refund))
+        for store in Store:
+            transaction = FAKE_STORES.get_verifier(store).verify_receipt(request.receipt)
+            record_notification(session_factory, replace(transaction, revocation_change=refund))
 
     return router
 

@@ -3,9 +3,10 @@ from contextlib import ExitStack
 from urllib.parse import urlsplit
 
 import httpx2
+import pytest
 
 from tests.support.api import create_preset
-from tests.support.builders import add_large_paid_pack
+from tests.support.builders import LARGE_PACK_BYTES, add_large_paid_pack
 from tests.support.servers import serve_app
 
 # More than the database pool's connections and more than the server's 40 threads.
@@ -26,13 +27,33 @@ def start_stalled_download(base_url, user):
     return connection
 
 
-def test_stalled_downloads_block_no_other_request(app, settings, session_factory, user):
+@pytest.fixture
+def http_client(app, settings, session_factory, user):
     add_large_paid_pack(session_factory, settings.pack_directory, user.id)
+    with serve_app(app) as url, httpx2.Client(base_url=url, timeout=60, trust_env=False) as client:
+        yield client
 
-    with serve_app(app) as base_url, ExitStack() as stack:
+
+@pytest.fixture
+def stalled_downloads(http_client, user):
+    with ExitStack() as stack:
         for _ in range(DOWNLOAD_COUNT):
-            stack.enter_context(start_stalled_download(base_url, user))
-        client = stack.enter_context(httpx2.Client(base_url=base_url, timeout=30, trust_env=False))
+            stack.enter_context(start_stalled_download(str(http_client.base_url), user))
+        yield
 
-        assert app.state.engine.pool.checkedout() == 0
-        assert create_preset(client, user).status_code == 200
+
+@pytest.mark.usefixtures("stalled_downloads")
+def test_stalled_downloads_hold_no_database_connection(app):
+    assert app.state.engine.pool.checkedout() == 0
+
+
+@pytest.mark.usefixtures("stalled_downloads")
+def test_stalled_downloads_block_no_other_request(http_client, user):
+    assert create_preset(http_client, user).status_code == 200
+
+
+def test_a_stalled_download_blocks_no_other_download(http_client, user):
+    with start_stalled_download(str(http_client.base_url), user):
+        response = http_client.get("/packs/large/download", headers=user.headers)
+
+    assert len(response.content) == LARGE_PACK_BYTES

@@ -32,7 +32,7 @@ def run_module(*arguments):
 
 @pytest.mark.usefixtures("environment")
 def test_the_production_app_has_no_store_until_one_is_configured():
-    stores = create_production_app().state.stores
+    stores = create_production_app().state.store_gateway.stores
 
     assert (stores.apple, stores.google) == (None, None)
 
@@ -50,6 +50,10 @@ def test_production_refuses_an_empty_setting(environment, name):
     [
         ({"SECRET_KEY": "k" * 31}, "^SECRET_KEY must be at least 32 bytes"),
         ({"DATABASE_URL": "sqlite://"}, "^DATABASE_URL must be a PostgreSQL URL"),
+        (
+            {"SMTP_USERNAME": "ada", "SMTP_PASSWORD": "caf\u00e9"},
+            r"^SMTP_PASSWORD must be ASCII\.$",
+        ),
         ({"APPLE_APP_ID": "1"}, "^Set both APPLE_APP_ID and APPLE_ROOT_CERTIFICATE_FILE"),
         ({"APPLE_APP_ID": "1", "APPLE_ROOT_CERTIFICATE_FILE": __file__}, "DER certificate"),
         ({"GOOGLE_SERVICE_ACCOUNT_FILE": __file__}, "JSON key file"),

@@ -10,6 +10,9 @@ from versine.production import create_production_celery_app, create_stores
 from versine.settings import Settings, StorageSettings, load_settings
 from versine.startup import exit_on_startup_error
 
+# Without a timeout, one stalled download keeps the process from ever stopping.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m versine")
@@ -46,6 +49,7 @@ def run_command(arguments: argparse.Namespace) -> None:
             port=arguments.port,
             workers=arguments.workers,
             ws_max_size=MAX_MESSAGE_BYTES,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
     elif arguments.command == "worker":
         pool_options = ["--pool=threads", f"--concurrency={settings.database_pool_size}"]

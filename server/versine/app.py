@@ -17,13 +17,16 @@ from versine.errors import COMMON_RESPONSES, register_error_handlers
 from versine.jobs import create_celery_app
 from versine.notifications.listener import EventListener
 from versine.notifications.router import router as notifications_router
+from versine.packs.file_responses import DownloadThrottle
 from versine.packs.router import router as packs_router
+from versine.purchases.gateway import StoreGateway
 from versine.purchases.router import router as purchases_router
 from versine.purchases.stores import Stores
 from versine.rate_limits.limiter import RateLimiter
 from versine.request_limits import BodyLimitMiddleware
 from versine.settings import Settings
 from versine.sync.router import router as sync_router
+from versine.thread_pools import BoundedThreadPool
 
 ROUTERS = [
     health.router,
@@ -73,12 +76,14 @@ def create_app(settings: Settings, stores: Stores, *, rate_limit_multiplier: int
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
     session_factory = create_session_factory(engine)
     app.state.settings = settings
-    app.state.stores = stores
+    app.state.store_gateway = StoreGateway(stores)
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.catalog_response_cache = CatalogResponseCache(session_factory)
+    app.state.download_throttle = DownloadThrottle()
     app.state.rate_limiter = RateLimiter(
         session_factory, settings.secret_key, rate_limit_multiplier
     )
     app.state.celery = create_celery_app(settings, session_factory, stores)
+    app.state.broker_thread_pool = BoundedThreadPool("broker")
     return app

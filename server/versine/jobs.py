@@ -20,12 +20,20 @@ from versine.rate_limits.limiter import delete_expired_counters
 from versine.settings import Settings
 from versine.task_queue import TaskName
 
+REDIS_TIMEOUT_SECONDS = 5
+
 
 def create_celery_app(
     settings: Settings, session_factory: SessionFactory, stores: Stores
 ) -> Celery:
     celery = Celery("versine", broker=settings.broker_url, set_as_current=False)
     celery.conf.update(task_ignore_result=True, broker_connection_retry_on_startup=True)
+    if settings.broker_url.startswith(("redis://", "rediss://")):
+        # By default, a call to a Redis server that has stopped answering never returns.
+        celery.conf.broker_transport_options = {
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        }
 
     def schedule_task(interval: timedelta) -> Callable[[Callable[[], None]], None]:
         def register_task(function: Callable[[], None]) -> None:

@@ -1,9 +1,12 @@
 import json
 from contextlib import ExitStack
+from dataclasses import replace
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from fastapi.testclient import TestClient
+from sqlalchemy import func, select, text
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
@@ -19,6 +22,10 @@ from tests.support.api import (
 from tests.support.builders import add_pack, build_setup, build_write
 from tests.support.servers import serve_app
 from versine.app import create_app
+from versine.notifications.events import CHANNEL
+from versine.notifications.listener import EventListener
+from versine.purchases.service import record_notification
+from versine.purchases.stores import RevocationChange
 
 RECEIVE_TIMEOUT_SECONDS = 30
 
@@ -35,6 +42,12 @@ def receive_close_code(socket):
 
 def create_setup(client, user):
     client.put(f"/setups/{uuid4()}", json=build_write(build_setup()), headers=user.headers)
+
+
+def record_refund(session_factory, receipt):
+    refund = RevocationChange(is_revoked=True, changed_at=datetime.now(UTC))
+    transaction = FAKE_STORES.google.verify_receipt(receipt)
+    record_notification(session_factory, replace(transaction, revocation_change=refund))
 
 
 @pytest.fixture
@@ -99,6 +112,39 @@ def test_a_purchase_notifies_the_other_device(client, socket, second_device, ses
     submit_receipt(client, second_device, "apple", "pack.chamber", "fake:pack.chamber:1")
 
     assert receive_message(socket)["resource"] == "entitlements"
+
+
+def test_a_repeated_refund_notifies_once(client, socket, second_device, session_factory):
+    add_pack(session_factory, "chamber", product_id="pack.chamber")
+    submit_receipt(client, second_device, "google", "pack.chamber", "fake:pack.chamber:1")
+    receive_message(socket)
+    record_refund(session_factory, "fake:pack.chamber:1")
+    receive_message(socket)
+
+    record_refund(session_factory, "fake:pack.chamber:1")
+    create_setup(client, second_device)
+
+    assert receive_message(socket) == {"type": "changed", "resource": "setups"}
+
+
+def test_an_unknown_event_does_not_stop_later_ones(client, socket, second_device, session_factory):
+    with session_factory.begin() as session:
+        session.execute(select(func.pg_notify(CHANNEL, '{"topic": "future_topic"}')))
+
+    create_setup(client, second_device)
+
+    assert receive_message(socket) == {"type": "changed", "resource": "setups"}
+
+
+def test_a_socket_is_closed_while_the_process_cannot_listen(app, user, monkeypatch):
+    monkeypatch.setattr("versine.notifications.router.LISTEN_TIMEOUT_SECONDS", 0.01)
+    app.state.event_listener = EventListener(app.state.settings.database_url)
+
+    # Outside a `with` block the test client runs no lifespan, so the listener never connects.
+    with TestClient(app).websocket_connect("/changes") as socket:
+        socket.send_json({"token": user.token})
+
+        assert socket.receive()["code"] == 1013
 
 
 def test_sign_out_closes_the_socket(client, socket, first_device):

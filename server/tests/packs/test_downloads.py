@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tests.support.api import get_error
 from tests.support.builders import add_purchase
 from versine.instruments.note import SAMPLE_RATE
 from versine.packs.zones import decode_flac
@@ -14,10 +15,6 @@ def catalog(publish, client):
     publish()
     body = client.get("/catalog").json()
     return {entry["id"]: entry for entry in body["packs"] + body["sounds"]}
-
-
-def get_error(response):
-    return response.status_code, response.json()["error"]["code"]
 
 
 def test_a_guest_downloads_a_free_pack_with_the_listed_size_and_hash(client, catalog):
@@ -47,10 +44,26 @@ def test_resuming_a_replaced_file_starts_again(client):
     assert client.get("/packs/free/download", headers=headers).status_code == 200
 
 
-def test_a_range_past_the_end_is_refused(client, catalog):
-    headers = {"Range": f"bytes={catalog['free']['sizeBytes']}-"}
+def test_a_range_past_the_end_is_refused_with_the_size(client, catalog):
+    size_bytes = catalog["free"]["sizeBytes"]
 
-    assert client.get("/packs/free/download", headers=headers).status_code == 416
+    response = client.get("/packs/free/download", headers={"Range": f"bytes={size_bytes}-"})
+
+    assert get_error(response) == (416, "range_not_satisfiable")
+    assert response.headers["Content-Range"] == f"bytes */{size_bytes}"
+
+
+@pytest.mark.parametrize("range_header", ["1000", "lines=1-2", "bytes=a-b", "bytes=9-1"])
+def test_a_malformed_range_is_refused(client, range_header):
+    response = client.get("/packs/free/download", headers={"Range": range_header})
+
+    assert get_error(response) == (400, "invalid_range")
+
+
+def test_a_malformed_range_of_a_preview_is_refused(client, catalog):
+    response = client.get(catalog["paid-bell"]["sampleUrl"], headers={"Range": "1000"})
+
+    assert get_error(response) == (400, "invalid_range")
 
 
 def test_a_guest_cannot_download_a_paid_pack(client):

@@ -1,6 +1,7 @@
 """The real Google client, against a local server that follows the documented replies."""
 
 import pytest
+from sqlalchemy import func, update
 
 from dev.mail_sink import find_free_port
 from tests.support.api import get_error, list_entitled_pack_ids, submit_receipt
@@ -14,7 +15,8 @@ from tests.support.google_play import (
 )
 from tests.support.servers import serve_app
 from versine.purchases.google import GooglePlayClient
-from versine.purchases.google_jobs import list_unacknowledged_purchase_ids
+from versine.purchases.google_jobs import ACKNOWLEDGEMENT_PERIOD, list_unacknowledged_purchase_ids
+from versine.purchases.models import Purchase
 from versine.purchases.stores import InvalidReceiptError, Stores, StoreUnavailableError
 
 PRODUCT_ID = "pack.chamber"
@@ -137,6 +139,16 @@ def test_a_failed_acknowledgement_is_retried(submit_token, play, run_task):
     run_task("retry_acknowledgements")
 
     assert play.is_acknowledged(TOKEN)
+
+
+def test_retries_end_with_the_acknowledgement_period(submit_token, play, session_factory):
+    play.acknowledgement_failure_status = 500
+    submit_token()
+
+    with session_factory.begin() as session:
+        session.execute(update(Purchase).values(verified_at=func.now() - ACKNOWLEDGEMENT_PERIOD))
+
+    assert list_unacknowledged_purchase_ids(session_factory) == []
 
 
 def test_an_acknowledgement_whose_response_was_lost_stops_being_retried(

@@ -10,7 +10,7 @@ from tests.support.builders import add_pack
 from versine.app import create_app
 from versine.production import create_stores
 from versine.purchases.models import Purchase
-from versine.purchases.router import TRANSFERS_BY_PURCHASE
+from versine.purchases.service import TRANSFERS_BY_PURCHASE
 
 PRODUCT_ID = "pack.chamber"
 RECEIPT = f"fake:{PRODUCT_ID}:1"

@@ -11,6 +11,7 @@ from versine.purchases.models import Purchase, Store
 from versine.settings import Settings
 
 PASSWORD = "correct horse battery"
+LARGE_PACK_BYTES = 32 * 1024 * 1024
 
 
 @dataclass
@@ -55,7 +56,7 @@ def add_large_paid_pack(session_factory, pack_directory, owner_id):
     sha256 = "0" * 64
     add_pack(session_factory, "large", product_id="pack.large", sha256=sha256)
     add_purchase(session_factory, owner_id, "large")
-    store_file(PackStorage(pack_directory).get_pack_path("large", sha256), bytes(32 * 1024 * 1024))
+    store_file(PackStorage(pack_directory).get_pack_path("large", sha256), bytes(LARGE_PACK_BYTES))
 
 
 def build_preset(**overrides):

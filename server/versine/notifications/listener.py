@@ -10,6 +10,7 @@ from uuid import UUID
 
 import psycopg
 from psycopg import sql
+from pydantic import ValidationError
 
 from versine.accounts.auth_sessions import AuthenticatedUser
 from versine.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
@@ -82,9 +83,15 @@ class EventListener:
                 for subscription in subscriptions:
                     subscription.add_topics(ALL_TOPICS)
             async for notification in connection.notifies():
-                self._dispatch_event(UserEvent.model_validate_json(notification.payload))
+                self._dispatch_event(notification.payload)
 
-    def _dispatch_event(self, event: UserEvent) -> None:
+    def _dispatch_event(self, payload: str) -> None:
+        try:
+            event = UserEvent.model_validate_json(payload)
+        except ValidationError:
+            # During a deployment, a newer process can publish a topic that this one lacks.
+            logger.warning("Ignoring an unknown event on channel %s", CHANNEL)
+            return
         for subscription in self._subscriptions.get(event.user_id, ()):
             if subscription.auth_session_id != event.origin_session_id:
                 subscription.add_topics({event.topic})

@@ -1,8 +1,8 @@
 """Pack downloads, and the public preview samples."""
 
-from typing import Annotated, Any
+from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import FileResponse
 
 from versine.accounts.dependencies import UNAUTHORIZED_RESPONSE, OptionalUser
@@ -10,19 +10,23 @@ from versine.catalog.models import SoundPack
 from versine.catalog.schemas import IDENTIFIER_PATTERN, PREVIEW_PATH
 from versine.dependencies import SessionFactoryDependency, SettingsDependency
 from versine.errors import ApiError, describe_errors
+from versine.packs.file_responses import RANGE_ERROR_RESPONSES, DownloadResponse, DownloadThrottle
 from versine.packs.storage import PackStorage
 from versine.purchases.entitlements import has_entitlement
 
 PACK_MEDIA_TYPE = "application/octet-stream"
 PREVIEW_MEDIA_TYPE = "audio/flac"
 BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
-RANGE_ERROR_CONTENT = {"text/plain": {"schema": {"type": "string"}}}
-RANGE_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    400: {"description": "The Range header is malformed.", "content": RANGE_ERROR_CONTENT},
-    416: {"description": "The range starts past the end.", "content": RANGE_ERROR_CONTENT},
-}
 
-router = APIRouter(tags=["packs"])
+router = APIRouter(tags=["packs"], responses=RANGE_ERROR_RESPONSES)
+
+
+async def get_download_throttle(request: Request) -> DownloadThrottle:
+    throttle: DownloadThrottle = request.app.state.download_throttle
+    return throttle
+
+
+ThrottleDependency = Annotated[DownloadThrottle, Depends(get_download_throttle)]
 
 
 @router.get(
@@ -39,7 +43,6 @@ router = APIRouter(tags=["packs"])
                 503: "`pack_unavailable`: the file is missing from the pack directory.",
             }
         ),
-        **RANGE_ERROR_RESPONSES,
     },
     # A free pack needs no token.
     openapi_extra={"security": [{}]},
@@ -49,6 +52,7 @@ def download_pack(
     user: OptionalUser,
     session_factory: SessionFactoryDependency,
     settings: SettingsDependency,
+    throttle: ThrottleDependency,
 ) -> FileResponse:
     """Sends a pack file, with Range support. Its ETag is its SHA-256."""
     with session_factory() as session:
@@ -62,8 +66,9 @@ def download_pack(
     path = PackStorage(settings.pack_directory).get_pack_path(pack_id, pack.sha256)
     if not path.is_file():
         raise ApiError(503, "pack_unavailable", f"The file of pack {pack_id} is missing")
-    return FileResponse(
+    return DownloadResponse(
         path,
+        throttle,
         media_type=PACK_MEDIA_TYPE,
         headers={"ETag": f'"{pack.sha256}"', "Cache-Control": "private, no-store"},
     )
@@ -78,14 +83,17 @@ def download_pack(
     },
 )
 def download_preview(
-    sha256: Annotated[str, Path(pattern="^[0-9a-f]{64}$")], settings: SettingsDependency
+    sha256: Annotated[str, Path(pattern="^[0-9a-f]{64}$")],
+    settings: SettingsDependency,
+    throttle: ThrottleDependency,
 ) -> FileResponse:
     """Sends the short public sample that a sound's `sampleUrl` names."""
     path = PackStorage(settings.pack_directory).get_preview_path(sha256)
     if not path.is_file():
         raise ApiError(404, "preview_not_found", f"No preview has the hash {sha256}")
-    return FileResponse(
+    return DownloadResponse(
         path,
+        throttle,
         media_type=PREVIEW_MEDIA_TYPE,
         headers={"ETag": f'"{sha256}"', "Cache-Control": "public, max-age=31536000, immutable"},
     )

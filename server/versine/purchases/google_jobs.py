@@ -2,9 +2,10 @@
 
 import logging
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from versine.catalog.models import SoundPack
 from versine.database import SessionFactory
@@ -13,7 +14,13 @@ from versine.purchases.models import Purchase, Store
 from versine.purchases.service import apply_revocation_change
 from versine.purchases.stores import GoogleStore, RevocationChange
 
-NEEDS_ACKNOWLEDGEMENT = Purchase.needs_acknowledgement & Purchase.revoked_at.is_(None)
+# Google refunds a purchase that is still unacknowledged after this time.
+ACKNOWLEDGEMENT_PERIOD = timedelta(days=3)
+NEEDS_ACKNOWLEDGEMENT = (
+    Purchase.needs_acknowledgement
+    & Purchase.revoked_at.is_(None)
+    & (Purchase.verified_at > func.now() - ACKNOWLEDGEMENT_PERIOD)
+)
 
 logger = logging.getLogger(__name__)
 
@@ -21,7 +28,7 @@ logger = logging.getLogger(__name__)
 def acknowledge_purchase(
     session_factory: SessionFactory, google: GoogleStore, purchase_id: UUID
 ) -> None:
-    """Google refunds a purchase that is unacknowledged after 3 days. A failure stays pending."""
+    """After a failure, the purchase stays pending until ACKNOWLEDGEMENT_PERIOD ends."""
     with session_factory() as session:
         row = session.execute(
             select(SoundPack.product_id, Purchase.store_key)

@@ -1,5 +1,6 @@
 """Records what the stores state about purchases. No transaction spans a call to a store."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,6 +15,9 @@ from versine.errors import ApiError
 from versine.notifications.events import publish_event
 from versine.purchases.models import Purchase
 from versine.purchases.stores import PurchaseRevokedError, RevocationChange, StoreTransaction
+from versine.rate_limits.limiter import RateLimit, RateLimiter
+
+TRANSFERS_BY_PURCHASE = RateLimit("transfers-purchase", 3, timedelta(days=1))
 
 
 class OwnedByAnotherAccountError(ApiError):
@@ -39,8 +43,10 @@ def apply_revocation_change(session: Session, purchase: Purchase, change: Revoca
     if purchase.revocation_changed_at and purchase.revocation_changed_at >= change.changed_at:
         return
     purchase.revocation_changed_at = change.changed_at
-    purchase.revoked_at = change.changed_at if change.is_revoked else None
-    notify_owner(session, purchase)
+    # The app answers a notification by resubmitting its receipts, so a repeated one would loop.
+    if change.is_revoked != (purchase.revoked_at is not None):
+        purchase.revoked_at = change.changed_at if change.is_revoked else None
+        notify_owner(session, purchase)
 
 
 def record_transaction(session: Session, transaction: StoreTransaction, pack_id: str) -> Purchase:
@@ -98,8 +104,27 @@ def claim_purchase(
     return purchase
 
 
-def record_notification(session: Session, transaction: StoreTransaction) -> None:
+def grant_purchase(
+    session_factory: SessionFactory,
+    rate_limiter: RateLimiter,
+    transaction: StoreTransaction,
+    user_id: UUID,
+    *,
+    is_restore: bool,
+) -> Purchase:
+    """Claims the purchase. Only a restore takes it from another account, a few times a day."""
+    try:
+        return claim_purchase(session_factory, transaction, user_id, allow_transfer=False)
+    except OwnedByAnotherAccountError:
+        if not is_restore:
+            raise
+    rate_limiter.enforce_limit(TRANSFERS_BY_PURCHASE, transaction.store_key)
+    return claim_purchase(session_factory, transaction, user_id, allow_transfer=True)
+
+
+def record_notification(session_factory: SessionFactory, transaction: StoreTransaction) -> None:
     """Keeps a refund even if no receipt has arrived yet: an older receipt still verifies."""
-    pack_id = find_pack_id(session, transaction.product_id)
-    if pack_id is not None:
-        record_transaction(session, transaction, pack_id)
+    with session_factory.begin() as session:
+        pack_id = find_pack_id(session, transaction.product_id)
+        if pack_id is not None:
+            record_transaction(session, transaction, pack_id)

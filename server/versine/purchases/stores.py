@@ -31,6 +31,11 @@ class StoreUnavailableError(ApiError):
         super().__init__(503, "store_unavailable", message)
 
 
+class StoreNotConfiguredError(StoreUnavailableError):
+    def __init__(self, store: Store) -> None:
+        super().__init__(f"The store {store} is not configured")
+
+
 @dataclass(frozen=True)
 class RevocationChange:
     """A refund, or the reversal of one, at the store's time."""
@@ -84,5 +89,5 @@ class Stores:
     def get_verifier(self, store: Store) -> ReceiptVerifier:
         verifier = self.apple if store is Store.APPLE else self.google
         if verifier is None:
-            raise StoreUnavailableError(f"The store {store} is not configured")
+            raise StoreNotConfiguredError(store)
         return verifier
