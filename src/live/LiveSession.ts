@@ -135,12 +135,11 @@ export class LiveSession {
     return this.unsubscribeFromRouter !== null;
   }
 
-  /** For a touch on a tile. The tiles follow at once, and the sliders in a later task. */
+  /** For a touch on a tile. The audio switches at once, and the screen follows in later tasks. */
   selectSlot(index: number): void {
     if (index !== this.activeIndex && this.playableIndexes.includes(index)) {
       this.dependencies.midiRouter.selectSlot(index);
       this.dependencies.haptics.triggerImpact();
-      this.store.setState({ activeIndex: this.activeIndex });
     }
   }
 
