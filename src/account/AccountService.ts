@@ -61,10 +61,11 @@ export class AccountService {
   }
 
   deleteAccount(): Promise<void> {
-    const { api, session } = this.dependencies;
+    const { api, session, performanceGate } = this.dependencies;
     const { ownerId } = session.store.getState();
     this.deletion = api
       .sendRequest({ method: 'DELETE', url: '/account' })
+      .then(() => performanceGate.waitUntilIdle())
       .then(() => session.end(transaction => deleteOwnerData(transaction, ownerId)));
     return this.deletion;
   }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const INVALID_EMAIL_MESSAGE = 'That does not look like an email address.';
 

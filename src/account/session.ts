@@ -36,6 +36,25 @@ export function isSessionExpired({ account, token }: SessionState): boolean {
   return account !== null && token === null;
 }
 
+/** False once `ownerId` has signed out, so that work begun for one account never reaches another. */
+export function isCurrentOwner(session: Session, ownerId: string): boolean {
+  return session.store.getState().ownerId === ownerId;
+}
+
+/** Calls `listener` on a sign-in or sign-out, but not when only the token changes. */
+export function subscribeToOwnerChange(session: Session, listener: () => void): () => void {
+  return session.store.subscribe((state, previousState) => {
+    if (state.ownerId !== previousState.ownerId) {
+      listener();
+    }
+  });
+}
+
+/** The change stays in effect in memory. At worst, the next launch asks for a new sign-in. */
+function reportKeychainFailure(error: unknown): void {
+  console.warn('Updating the token in the keychain failed', error);
+}
+
 function createSessionState(account: Account | null, token: string | null): SessionState {
   return { ownerId: account?.id ?? GUEST_OWNER_ID, account, token };
 }
@@ -69,7 +88,7 @@ export async function loadSession(
       transaction.afterCommit(() => store.setState(createSessionState(account, token)));
     });
     if (token) {
-      await tokenStorage.writeToken(token);
+      await tokenStorage.writeToken(token).catch(reportKeychainFailure);
     }
   }
 
@@ -80,13 +99,13 @@ export async function loadSession(
     async replaceToken(previousToken, token) {
       if (store.getState().token === previousToken) {
         store.setState({ token });
-        await tokenStorage.writeToken(token);
+        await tokenStorage.writeToken(token).catch(reportKeychainFailure);
       }
     },
     async expireToken(token) {
       if (store.getState().token === token) {
         store.setState({ token: null });
-        await tokenStorage.deleteToken();
+        await tokenStorage.deleteToken().catch(reportKeychainFailure);
       }
     },
   };

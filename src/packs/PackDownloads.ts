@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { subscribeToOwnerChange } from '../account/session';
 import type { Catalog } from '../catalog/Catalog';
 import type { StoredState } from '../settings/storedState';
+import { subscribeToResumption } from '../utilities/subscribeToResumption';
 import { createTaskQueue } from '../utilities/taskQueue';
 import type { DownloadJob } from './downloadStatus';
 import { transferPack, type TransferDependencies } from './transferPack';
@@ -36,19 +38,9 @@ export class PackDownloads {
 
   start(): void {
     const { platform, session, storedQueue } = this.dependencies;
-    const resumeIfActive = (isActive: boolean): void => {
-      if (isActive) {
-        this.resumeInterruptedJobs();
-      }
-    };
     this.unsubscribers = [
-      platform.lifecycle.subscribe(resumeIfActive),
-      platform.network.subscribe(resumeIfActive),
-      session.store.subscribe((state, previousState) => {
-        if (state.ownerId !== previousState.ownerId) {
-          this.cancelPaidJobs();
-        }
-      }),
+      subscribeToResumption(platform, () => this.resumeInterruptedJobs()),
+      subscribeToOwnerChange(session, () => this.cancelPaidJobs()),
     ];
     storedQueue.store.getState().packIds.forEach(packId => this.downloadPack(packId));
   }

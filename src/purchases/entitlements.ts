@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Session } from '../account/session';
+import { isCurrentOwner, subscribeToOwnerChange, type Session } from '../account/session';
 import type { Database } from '../database/Database';
 import type { PerformanceGate } from '../utilities/performanceGate';
 
@@ -35,17 +35,16 @@ export async function loadEntitlements(
       'SELECT pack_id FROM entitlements WHERE owner_id = ?',
       [ownerId],
     );
-    if (session.store.getState().ownerId === ownerId) {
+    if (isCurrentOwner(session, ownerId)) {
       store.setState({ entitledPackIds: new Set(rows.map(row => row.pack_id)) });
     }
   }
 
   await reload();
-  const unsubscribe = session.store.subscribe((state, previousState) => {
-    if (state.ownerId !== previousState.ownerId) {
-      store.setState({ entitledPackIds: new Set() });
-      void reload();
-    }
+  const unsubscribe = subscribeToOwnerChange(session, () => {
+    store.setState({ entitledPackIds: new Set() });
+    // The next answer from the server reloads them.
+    reload().catch(error => console.warn('Reading the entitlements failed', error));
   });
 
   return {

@@ -2,6 +2,7 @@ import { AccountService } from '../account/AccountService';
 import { ChangeSocket } from '../sync/ChangeSocket';
 import { createLibrarySync, type LibrarySync } from '../sync/librarySync';
 import { startSyncTriggers } from '../sync/syncTriggers';
+import { subscribeToResumption } from '../utilities/subscribeToResumption';
 import type { CoreServices } from './coreServices';
 import type { LibraryServices } from './libraryServices';
 import type { LiveServices } from './liveServices';
@@ -24,12 +25,6 @@ export async function createAccountServices(
   const librarySync = createLibrarySync({ ...dependencies, tables });
   const changeSocket = new ChangeSocket(dependencies);
 
-  function renewTokenIfActive(isActive: boolean): void {
-    if (isActive) {
-      void accountService.renewToken();
-    }
-  }
-
   let unsubscribers: (() => void)[] = [];
   return {
     services: { accountService, librarySync, changeSocket },
@@ -41,8 +36,7 @@ export async function createAccountServices(
           localChanges: tables.map(table => table.localChanges),
           remoteChanges: changeSocket.changes,
         }),
-        platform.lifecycle.subscribe(renewTokenIfActive),
-        platform.network.subscribe(renewTokenIfActive),
+        subscribeToResumption(platform, () => accountService.renewToken()),
       ];
       changeSocket.start();
       void accountService.renewToken();

@@ -12,6 +12,7 @@ import { SoundLoader } from '../presets/SoundLoader';
 import { SoundSelection, storedSelectionSchema } from '../presets/SoundSelection';
 import { loadStoredState } from '../settings/storedState';
 import { DocumentCollection, type CollectionState } from '../sync/DocumentCollection';
+import { subscribeToResumption } from '../utilities/subscribeToResumption';
 import type { AudioServices } from './audioServices';
 import type { CoreServices } from './coreServices';
 import type { ServiceGroup } from './ServiceGroup';
@@ -31,7 +32,7 @@ export async function createLibraryServices(
   dependencies: CoreServices & AudioServices,
 ): Promise<ServiceGroup<LibraryServices>> {
   const { audioEngine, entitlements, platform } = dependencies;
-  const { fileSystem, keyValueStorage, lifecycle, network, timer } = platform;
+  const { fileSystem, keyValueStorage, timer } = platform;
 
   const catalog = new Catalog({ ...dependencies, bundledCatalog });
   const packStorage = new PackStorage(fileSystem);
@@ -67,12 +68,6 @@ export async function createLibraryServices(
     timer,
   });
 
-  function refreshCatalogIfActive(isActive: boolean): void {
-    if (isActive) {
-      void catalog.refresh();
-    }
-  }
-
   /** A preset from another phone can be based on a sound published after the last refresh. */
   function refreshCatalogForUnknownSounds({ documents }: CollectionState<Preset>): void {
     const { sounds } = catalog.store.getState();
@@ -99,8 +94,7 @@ export async function createLibraryServices(
       soundSelection.start();
       packDownloads.start();
       unsubscribers = [
-        lifecycle.subscribe(refreshCatalogIfActive),
-        network.subscribe(refreshCatalogIfActive),
+        subscribeToResumption(platform, catalog.refresh),
         presetCollection.store.subscribe(refreshCatalogForUnknownSounds),
       ];
     },

@@ -1,5 +1,8 @@
+import { subscribeToOwnerChange } from '../account/session';
+import { loadPendingPurchases } from '../purchases/pendingPurchases';
 import { PurchaseService } from '../purchases/PurchaseService';
 import { StorePrices } from '../purchases/StorePrices';
+import { subscribeToResumption } from '../utilities/subscribeToResumption';
 import type { AccountServices } from './accountServices';
 import type { CoreServices } from './coreServices';
 import type { ServiceGroup } from './ServiceGroup';
@@ -13,14 +16,13 @@ export async function createStoreServices(
   dependencies: CoreServices & Pick<AccountServices, 'changeSocket'>,
 ): Promise<ServiceGroup<StoreServices>> {
   const { changeSocket, platform, session } = dependencies;
-  const purchaseService = new PurchaseService({ ...dependencies, billing: platform.billing });
+  const purchaseService = new PurchaseService({
+    ...dependencies,
+    billing: platform.billing,
+    pendingPurchases: await loadPendingPurchases(platform),
+  });
   const storePrices = new StorePrices(platform);
-
-  function reconcileIf(condition: boolean): void {
-    if (condition) {
-      void purchaseService.reconcilePurchases();
-    }
-  }
+  const { reconcilePurchases } = purchaseService;
 
   let unsubscribers: (() => void)[] = [];
   return {
@@ -28,18 +30,15 @@ export async function createStoreServices(
     start() {
       unsubscribers = [
         // A reported purchase is unfinished, so reconciliation finds its receipt.
-        platform.billing.subscribeToPurchases(purchaseService.reconcilePurchases),
-        platform.lifecycle.subscribe(reconcileIf),
-        platform.network.subscribe(reconcileIf),
-        changeSocket.changes.subscribe(resource => reconcileIf(resource === 'entitlements')),
-        session.store.subscribe((state, previousState) => {
-          if (state.ownerId !== previousState.ownerId) {
-            purchaseService.clearStatuses();
-          }
-          void purchaseService.reconcilePurchases();
-        }),
+        platform.billing.subscribeToPurchases(reconcilePurchases),
+        subscribeToResumption(platform, reconcilePurchases),
+        changeSocket.changes.subscribe(
+          resource => resource === 'entitlements' && reconcilePurchases(),
+        ),
+        subscribeToOwnerChange(session, () => purchaseService.resetState()),
+        session.store.subscribe(reconcilePurchases),
       ];
-      void purchaseService.reconcilePurchases();
+      void reconcilePurchases();
     },
     dispose: () => unsubscribers.forEach(unsubscribe => unsubscribe()),
   };

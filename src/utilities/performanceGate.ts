@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { waitUntil } from './waitUntil';
 
 /** Holds back sync, catalogue refresh, dialogs and entitlement changes while Live Mode is open. */
 export interface PerformanceGate {
@@ -13,15 +14,6 @@ export function createPerformanceGate(): PerformanceGate {
   return {
     store,
     setLive: isLive => store.setState({ isLive }),
-    async waitUntilIdle() {
-      while (store.getState().isLive) {
-        await new Promise<void>(resolve => {
-          const unsubscribe = store.subscribe(() => {
-            unsubscribe();
-            resolve();
-          });
-        });
-      }
-    },
+    waitUntilIdle: () => waitUntil(store, state => !state.isLive),
   };
 }

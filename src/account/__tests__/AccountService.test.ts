@@ -3,6 +3,7 @@ import { startMemoryServer } from '../../../dev/apiServer/startMemoryServer';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createCoreServices } from '../../runtime/coreServices';
 import { createNewRow, writeRow } from '../../sync/documentRows';
+import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
 import { AccountService } from '../AccountService';
 import { GUEST_OWNER_ID, isSessionExpired } from '../session';
 
@@ -103,6 +104,42 @@ test('a deletion that does not reach the server removes nothing', async () => {
   server.switches.isOffline = true;
   await expect(app.accountService.deleteAccount()).rejects.toMatchObject({ status: null });
   expect(await app.getPresetRows()).toHaveLength(1);
+});
+
+test('a deletion that is answered during Live Mode takes effect when it closes', async () => {
+  const app = await startSignedInApp();
+  const sendRequest = jest.spyOn(app.api, 'sendRequest');
+  const deletion = app.accountService.deleteAccount();
+  app.performanceGate.setLive(true);
+  await sendRequest.mock.results[0].value;
+  await yieldToEventLoop();
+  expect(app.getSession().account).not.toBeNull();
+
+  app.performanceGate.setLive(false);
+  await deletion;
+
+  expect(app.getSession().account).toBeNull();
+});
+
+describe('with a failing keychain', () => {
+  const rejectAccess = () => Promise.reject(new Error('The keychain is unavailable'));
+
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a sign-in that has switched accounts is not reported as failed', async () => {
+    const app = await startApp();
+    app.platform.tokenStorage.writeToken = rejectAccess;
+    await app.accountService.signIn({ email, password: TEST_PASSWORD });
+    expect(app.getSession().token).not.toBeNull();
+  });
+
+  test('a 401 is still reported as a 401', async () => {
+    const app = await startSignedInApp();
+    app.platform.tokenStorage.deleteToken = rejectAccess;
+    server.switches.isUnauthorized = true;
+    await expect(app.api.sendRequest({ url: '/presets' })).rejects.toMatchObject({ status: 401 });
+  });
 });
 
 test('a request error holds no password', async () => {

@@ -1,11 +1,12 @@
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { ApiError } from '../../api/ApiError';
 import { createCoreServices } from '../../runtime/coreServices';
+import { createStoreServices } from '../../runtime/storeServices';
 import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
-import { PurchaseService } from '../PurchaseService';
 
 // In these tests a pack's id is also its product id.
 const PACK_ID = 'chamber';
+const OTHER_ACCOUNT = { id: 'other', email: 'other@example.com' };
 
 /** Answers the two entitlement routes for one account. The end-to-end tests use the real server. */
 function createServer() {
@@ -14,7 +15,9 @@ function createServer() {
     isDown: false,
     verificationError: null,
     losesVerificationResponse: false,
+    beforeResponse: async () => {},
     async sendRequest({ url, data }) {
+      await server.beforeResponse();
       if (server.isDown) {
         throw new ApiError('Unreachable', null);
       }
@@ -42,7 +45,8 @@ function createServer() {
 
 async function openApp(server, platform) {
   const { services } = await createCoreServices(platform);
-  const service = new PurchaseService({ ...services, api: server, billing: platform.billing });
+  const storeServices = await createStoreServices({ ...services, api: server });
+  const service = storeServices.services.purchaseService;
   return {
     ...services,
     server,
@@ -183,7 +187,7 @@ test('a refund that arrives during Live Mode takes effect when it closes', async
 
 test("another account on the phone does not get the buyer's pack", async () => {
   const app = await openAppWithPack();
-  await app.session.begin({ id: 'other', email: 'other@example.com' }, 'other-token');
+  await app.session.begin(OTHER_ACCOUNT, 'other-token');
   await yieldToEventLoop();
   expect(app.isOwned()).toBe(false);
 });
@@ -192,4 +196,75 @@ test('restoring with no purchase says so', async () => {
   const app = await openSignedInApp();
   await app.service.restorePurchases();
   expect(app.service.store.getState().restoreStatus).toBe('nothingToRestore');
+});
+
+test('a restore that the server could not confirm completes on a retry', async () => {
+  const app = await openAppWithPack();
+  app.server.packIds.clear();
+  app.server.verificationError = new ApiError('Unavailable', 503, 'store_unavailable');
+  await app.service.restorePurchases();
+  app.server.verificationError = null;
+
+  await app.service.reconcilePurchases();
+
+  expect(app.isOwned()).toBe(true);
+});
+
+test('no billing sheet follows a performance that began after the tap on Buy', async () => {
+  const app = await openSignedInApp();
+  const purchase = app.buyPack();
+  app.performanceGate.setLive(true);
+  await yieldToEventLoop();
+
+  app.performanceGate.setLive(false);
+  await purchase;
+
+  expect(app.billing.shownSheets).toEqual([]);
+});
+
+test('no billing sheet is shown to a buyer who has signed out since the tap on Buy', async () => {
+  const app = await openSignedInApp();
+  app.server.beforeResponse = () => app.session.end();
+
+  await app.buyPack();
+
+  expect(app.billing.shownSheets).toEqual([]);
+});
+
+test('a restore moves no purchase to an account that signed in after it began', async () => {
+  const app = await openAppWithPack();
+  app.server.packIds.clear();
+  app.server.beforeResponse = () => app.session.begin(OTHER_ACCOUNT, 'other-token');
+
+  await app.service.restorePurchases();
+
+  expect(app.isOwned()).toBe(false);
+});
+
+describe('a pending purchase', () => {
+  async function openAppWithPendingPurchase() {
+    const app = await openSignedInApp();
+    app.billing.purchaseOutcome = 'pending';
+    await app.buyPack();
+    return app;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is still shown after a restart', async () => {
+    const app = await openAppWithPendingPurchase();
+    expect((await app.restart()).getStatus()).toBe('pending');
+  });
+
+  test('is not shown to another account', async () => {
+    const app = await openAppWithPendingPurchase();
+    await app.session.begin(OTHER_ACCOUNT, 'other-token');
+    expect((await app.restart()).getStatus()).toBeUndefined();
+  });
+
+  test('is no longer shown after four days without an answer', async () => {
+    const app = await openAppWithPendingPurchase();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 4 * 24 * 60 * 60 * 1000);
+    expect((await app.restart()).getStatus()).toBeUndefined();
+  });
 });
