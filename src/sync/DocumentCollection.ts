@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Session } from '../account/session';
+import { subscribeToOwnerChange, type Session } from '../account/session';
 import type { Database, Transaction } from '../database/Database';
 import { createListenerSet } from '../utilities/listenerSet';
 import { parseJson } from '../utilities/parseJson';
@@ -52,11 +52,7 @@ export class DocumentCollection<Document extends SyncedDocument> {
   private loadingDocuments: Map<string, Document> | null = null;
 
   constructor(private readonly options: CollectionOptions<Document>) {
-    const unsubscribe = options.session.store.subscribe((state, previousState) => {
-      if (state.ownerId !== previousState.ownerId) {
-        void this.load();
-      }
-    });
+    const unsubscribe = subscribeToOwnerChange(options.session, () => this.load());
     this.dispose = () => {
       this.loadGeneration++;
       unsubscribe();

@@ -17,6 +17,10 @@ export function convertRecordToRow(ownerId: string, record: SyncRecord): Documen
   };
 }
 
+function serializeEdit(content: object | null): string {
+  return JSON.stringify({ ...content, updatedAt: null });
+}
+
 /** Returns the rows to store when the server holds a newer record than the one `row` is based on. */
 export function resolveConflict(row: DocumentRow, serverRecord: SyncRecord): DocumentRow[] {
   const serverRow = convertRecordToRow(row.owner_id, serverRecord);
@@ -28,6 +32,10 @@ export function resolveConflict(row: DocumentRow, serverRecord: SyncRecord): Doc
     return [{ ...row, revision: serverRecord.revision, pending_request: null }];
   }
   const content = JSON.parse(row.content);
+  // Two phones that delete one preset empty the same slots, at different times.
+  if (serializeEdit(content) === serializeEdit(serverRecord.content)) {
+    return [serverRow];
+  }
   const copyContent = { ...content, name: appendNameSuffix(content.name, CONFLICT_NAME_SUFFIX) };
   return [serverRow, createNewRow(row.owner_id, createUuid(), JSON.stringify(copyContent))];
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Session } from '../account/session';
+import { isCurrentOwner, type Session } from '../account/session';
 import type { ApiClient } from '../api/apiClient';
 import { isOfflineError } from '../api/ApiError';
 import type { Database } from '../database/Database';
@@ -42,10 +42,6 @@ export function createLibrarySync({
 }: LibrarySyncDependencies): LibrarySync {
   const store = createStore(() => IDLE_STATE);
 
-  function isCurrentOwner(ownerId: string): boolean {
-    return session.store.getState().ownerId === ownerId;
-  }
-
   async function exchangeRecords(ownerId: string, token: string): Promise<RejectedRecord[]> {
     const tableSyncs = tables.map(
       (table): TableSync => ({
@@ -55,7 +51,7 @@ export function createLibrarySync({
         recordApi: createRecordApi(api, table.tableName, token),
         async waitUntilAllowed() {
           await performanceGate.waitUntilIdle();
-          if (!isCurrentOwner(ownerId)) {
+          if (!isCurrentOwner(session, ownerId)) {
             throw new Error(`ownerId ${ownerId} signed out during the sync`);
           }
         },
@@ -85,7 +81,7 @@ export function createLibrarySync({
     } catch (error) {
       outcome = { status: isOfflineError(error) ? 'offline' : 'failed', rejectedRecords: [] };
     }
-    store.setState(isCurrentOwner(ownerId) ? outcome : IDLE_STATE);
+    store.setState(isCurrentOwner(session, ownerId) ? outcome : IDLE_STATE);
   }
 
   return { store, synchronize: createCoalescedTask(runSync) };

@@ -42,6 +42,16 @@ test('concurrent edits keep the first and save the second as a named copy', asyn
   expect(first.getPresetNames()).toEqual(['First', 'Second (other edit)']);
 });
 
+test('the same edit on both phones makes no copy', async () => {
+  const { first, second, presetId } = await createSyncedPair();
+  await first.renamePreset(presetId, 'Same');
+  // The two edits differ in `updatedAt`.
+  await new Promise(resolve => setTimeout(resolve, 2));
+  await second.renamePreset(presetId, 'Same');
+  await synchronizeInOrder(first, second);
+  expect(second.getPresetNames()).toEqual(['Same']);
+});
+
 test('the copy of a 40-character name stays within the limit', async () => {
   const { first, second, presetId } = await createSyncedPair();
   await first.renamePreset(presetId, 'First');

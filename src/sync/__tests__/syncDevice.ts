@@ -6,10 +6,11 @@ import { ApiError } from '../../api/ApiError';
 import { presetSchema } from '../../presets/preset';
 import { createCoreServices } from '../../runtime/coreServices';
 import { liveSetupSchema } from '../../setups/liveSetup';
+import { waitUntil } from '../../utilities/waitUntil';
 import { DocumentCollection } from '../DocumentCollection';
 import { createLibrarySync } from '../librarySync';
 
-export const EMAIL = 'player@example.com';
+const EMAIL = 'player@example.com';
 export const OTHER_EMAIL = 'other@example.com';
 
 export function createLostResponseError() {
@@ -33,12 +34,8 @@ function createHookedApi(server, hooks) {
   };
 }
 
-export function waitUntilLoaded(collection) {
-  return new Promise<void>(resolve => {
-    const check = () => collection.store.getState().status === 'ready' && resolve();
-    collection.store.subscribe(check);
-    check();
-  });
+function waitUntilLoaded(collection) {
+  return waitUntil(collection.store, state => state.status === 'ready');
 }
 
 /** One phone with the real collections, account service and sync, on real SQLite. */
