@@ -9,7 +9,7 @@ import type { PlayableSound, SampleZone } from '../synth/playableSound';
 import { resolveSound, type SoundInventory, type SoundOrPreset } from './soundInventory';
 
 /** About five sample sets of the largest size. */
-export const MAX_SAMPLE_CACHE_BYTES = 48 * 1024 * 1024;
+const MAX_SAMPLE_CACHE_BYTES = 48 * 1024 * 1024;
 const FULL_KEY_RANGE = { lowNote: 0, highNote: 127, lowVelocity: 0, highVelocity: 127 };
 
 export interface SoundLoaderDependencies {

@@ -183,6 +183,7 @@ export class SoundSelection {
     if (this.dependencies.presetStore.getState().status === 'loading') {
       return;
     }
+    this.revalidateFallbackSound();
     const { selected, playing } = this.store.getState();
     const current = selected && this.findSound(selected.id);
     const availability = current && this.getAvailability(current);
@@ -202,6 +203,16 @@ export class SoundSelection {
     }
   }
 
+  /** The sound that plays instead of the selected one can also be deleted, locked or signed out. */
+  private revalidateFallbackSound(): void {
+    const { selected, playing, previewDeadlineMs } = this.store.getState();
+    const isFallback = playing && playing.id !== selected?.id && previewDeadlineMs === null;
+    if (isFallback && !this.findAvailableSound(playing.id)) {
+      this.playSound(null, null);
+      void this.playFallbackSound();
+    }
+  }
+
   private getAvailability(item: SoundOrPreset): Availability {
     return resolveSound(this.dependencies.inventory.getState(), item).availability;
   }
@@ -211,10 +222,14 @@ export class SoundSelection {
     return presetStore.getState().documents.get(id) ?? inventory.getState().sounds.get(id);
   }
 
+  private findAvailableSound(id: string): SoundOrPreset | undefined {
+    const item = this.findSound(id);
+    return item && this.getAvailability(item) === 'available' ? item : undefined;
+  }
+
   private findStoredSound(): SoundOrPreset | undefined {
     const { soundId } = this.dependencies.storedSelection.store.getState();
-    const item = soundId === null ? undefined : this.findSound(soundId);
-    return item && this.getAvailability(item) === 'available' ? item : undefined;
+    return soundId === null ? undefined : this.findAvailableSound(soundId);
   }
 
   /** The catalogue's order is curated, and the bundled sounds come first. */

@@ -51,8 +51,9 @@ export async function typeText(label: string, text: string) {
   await fireEvent.changeText(screen.getAllByLabelText(label).at(-1)!, text);
 }
 
-async function createRuntimeWithCatalog() {
+async function createRuntimeWithCatalog(isOnline: boolean) {
   const phone = createTestPhone();
+  phone.network.setOnline(isOnline);
   phone.server.publishSampledPack({ 'test-piano': 'audio' }, { id: 'pianos', name: 'Pianos' });
   phone.server.publish({
     packs: [buildPack(), buildPack({ id: 'paid', name: 'Paid Strings', free: false })],
@@ -82,8 +83,8 @@ async function createRuntimeWithCatalog() {
 }
 
 /** Renders the Sounds tab over the real library services, with "Test Pad", "Test Cello" (locked) and "Test Piano" (sampled). */
-export async function renderSoundScreens() {
-  const runtime = await createRuntimeWithCatalog();
+export async function renderSoundScreens({ isOnline = true } = {}) {
+  const runtime = await createRuntimeWithCatalog(isOnline);
   const navigation = createNavigationContainerRef<RootStackParamList>();
   await render(
     <GestureHandlerRootView>

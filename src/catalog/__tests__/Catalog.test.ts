@@ -36,6 +36,21 @@ test('keeps the refreshed catalogue after an offline restart', async () => {
   expect(getSound(library, 'test-sound').name).toBe('Test Sound');
 });
 
+test('keeps the bundled order after a refresh that is sorted by id, and a restart', async () => {
+  const phone = createTestPhone();
+  const sounds = [...bundledCatalog.sounds].sort((first, second) =>
+    first.id.localeCompare(second.id),
+  );
+  phone.server.publish({ sounds });
+  await phone.launch();
+
+  const { catalog } = await phone.launch();
+
+  expect([...catalog.store.getState().sounds.keys()]).toEqual(
+    bundledCatalog.sounds.map(sound => sound.id),
+  );
+});
+
 test('asks only for the changes after the stored version', async () => {
   const { phone, library } = await launchWithSound();
   phone.server.publish({ sounds: [buildSound({ name: 'Renamed' })] });

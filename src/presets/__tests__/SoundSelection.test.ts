@@ -1,40 +1,11 @@
-import { buildPack, buildSampledSound, buildSound } from '../../../test/support/catalogBuilders';
+import { buildSound } from '../../../test/support/catalogBuilders';
 import {
   createTestPhone,
   DEFAULT_SETTINGS,
   flushTasks,
   getSound,
-  signInAsOwner,
 } from '../../../test/support/createTestLibrary';
-import { LOCKED_PREVIEW_MS } from '../SoundSelection';
-
-const DARK_SETTINGS = {
-  ...DEFAULT_SETTINGS,
-  filter: { ...DEFAULT_SETTINGS.filter, cutoffHz: 500 },
-};
-const LOCKED_PARAMS = { schemaVersion: 1, sources: [{ type: 'wave', shape: 'square' }] };
-
-async function launchLibrary() {
-  const phone = createTestPhone();
-  phone.server.publishSampledPack({ piano: 'pack audio' }, { id: 'pianos' });
-  phone.server.publish({
-    packs: [buildPack(), buildPack({ id: 'paid', free: false })],
-    sounds: [
-      buildSound({ id: 'lead' }),
-      buildSound({ id: 'locked', packId: 'paid', engineParams: LOCKED_PARAMS }),
-      buildSampledSound('piano', { packId: 'pianos' }),
-    ],
-  });
-  const library = await phone.launch();
-  return {
-    ...library,
-    phone,
-    getState: () => library.soundSelection.store.getState(),
-    selectSound: (id: string) => library.soundSelection.selectSound(getSound(library, id)),
-    createPreset: () =>
-      library.presetLibrary.createPreset({ ...DARK_SETTINGS, name: 'Dark', baseSoundId: 'lead' }),
-  };
-}
+import { DARK_SETTINGS, launchLibrary } from './selectionFixture';
 
 /** Returns a function that lets the pending decode finish. */
 function delayDecoding({ context }: ReturnType<typeof createTestPhone>) {
@@ -53,6 +24,18 @@ describe('launch', () => {
     const { midiRouter } = await phone.launch();
 
     expect(midiRouter.sound).not.toBeNull();
+  });
+
+  test('keeps the default sound when the catalogue gains one that sorts before it', async () => {
+    const { phone, getState } = await launchLibrary();
+    const defaultSoundId = getState().playing?.id;
+    phone.server.publish({ sounds: [buildSound({ id: 'aaa', category: 'keys' })] });
+    await phone.launch();
+    await phone.keyValueStorage.setItem('selectedSound', '{}');
+
+    const { soundSelection } = await phone.launch();
+
+    expect(soundSelection.store.getState().playing?.id).toBe(defaultSoundId);
   });
 
   test('restores the last preset', async () => {
@@ -112,111 +95,6 @@ describe('a slow load', () => {
     await slowSelection;
 
     expect(midiRouter.sound?.engineParams.sources).toMatchObject([{ shape: 'sawtooth' }]);
-  });
-});
-
-describe('a locked sound', () => {
-  test('plays until 10 s have passed', async () => {
-    const { phone, selectSound, midiRouter } = await launchLibrary();
-    await selectSound('locked');
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS - 1);
-
-    expect(midiRouter.sound?.engineParams.sources).toMatchObject([{ shape: 'square' }]);
-  });
-
-  test('gives way to the previous sound after 10 s', async () => {
-    const { phone, selectSound, midiRouter, getState } = await launchLibrary();
-    await selectSound('lead');
-    await selectSound('locked');
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(getState()).toMatchObject({ status: 'previewEnded', selected: { id: 'locked' } });
-    expect(midiRouter.sound?.engineParams.sources).toMatchObject([{ shape: 'sawtooth' }]);
-  });
-
-  test('stops its held notes when the preview ends', async () => {
-    const { phone, selectSound, midiRouter } = await launchLibrary();
-    await selectSound('locked');
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(midiRouter.silenceCount).toBe(1);
-  });
-
-  test('does not silence Live Mode when the preview ends', async () => {
-    const { phone, selectSound, midiRouter, performanceGate } = await launchLibrary();
-    await selectSound('locked');
-    performanceGate.setLive(true);
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(midiRouter.silenceCount).toBe(0);
-  });
-
-  test('does not interrupt a sound that is selected during the preview', async () => {
-    const { phone, selectSound, midiRouter, getState } = await launchLibrary();
-    await selectSound('locked');
-    await selectSound('lead');
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(getState()).toMatchObject({ status: 'ready', previewDeadlineMs: null });
-    expect(midiRouter.silenceCount).toBe(0);
-  });
-
-  test('still ends when the next selection fails to load', async () => {
-    const { phone, selectSound, getState } = await launchLibrary();
-    await selectSound('lead');
-    await selectSound('locked');
-    phone.network.setOnline(false);
-    await selectSound('piano');
-
-    await phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(getState()).toMatchObject({ status: 'offline', playing: { id: 'lead' } });
-  });
-
-  test('loses its time limit once the pack is owned', async () => {
-    const library = await launchLibrary();
-    await library.selectSound('locked');
-    await signInAsOwner(library, 'paid');
-
-    await library.phone.timer.advance(LOCKED_PREVIEW_MS);
-
-    expect(library.getState()).toMatchObject({ status: 'ready', playing: { id: 'locked' } });
-  });
-
-  test('is replaced when its entitlement is lost', async () => {
-    const library = await launchLibrary();
-    await signInAsOwner(library, 'paid');
-    await library.selectSound('locked');
-
-    await library.entitlements.revoke('user-1', 'paid');
-    await flushTasks();
-
-    expect(library.getState().playing?.id).not.toBe('locked');
-  });
-});
-
-describe('an undownloaded sound', () => {
-  test('previews from its public sample', async () => {
-    const { selectSound, midiRouter } = await launchLibrary();
-
-    await selectSound('piano');
-
-    expect(midiRouter.sound?.sampleZones).toMatchObject([{ buffer: { text: 'preview' } }]);
-  });
-
-  test('switches to the full samples when its pack is installed', async () => {
-    const { selectSound, packDownloads, midiRouter } = await launchLibrary();
-    await selectSound('piano');
-
-    await packDownloads.downloadPack('pianos');
-    await flushTasks();
-
-    expect(midiRouter.sound?.sampleZones).toMatchObject([{ buffer: { text: 'pack audio' } }]);
   });
 });
 

@@ -135,6 +135,19 @@ describe('saving', () => {
     expect(screen.getByText('Saved as “Drone copy”')).toBeVisible();
   });
 
+  test('says that the sound is saved when its setup no longer exists', async () => {
+    const { navigation } = await renderSoundScreens();
+    const slotTarget = { setupId: 'deleted-setup', slotIndex: 0 };
+    await runAndSettle(() =>
+      navigation.navigate('SoundEditor', { soundId: 'test-pad', slotTarget }),
+    );
+
+    await pressControl('Save');
+
+    expect(screen.getByText('The slot could not be filled')).toBeVisible();
+    expect(screen.getByText('“Test Pad” is saved in My Library.')).toBeVisible();
+  });
+
   test('keeps the edits when the write fails', async () => {
     const { database, getPlayingParams } = await renderEditor();
     await dragSlider('Cutoff', 0);
@@ -144,6 +157,39 @@ describe('saving', () => {
 
     expect(screen.getByText(/could not be saved/)).toBeVisible();
     expect(getPlayingParams().filter.cutoffHz).toBe(20);
+  });
+});
+
+describe('a sound that cannot be decoded', () => {
+  async function renderFailedEditor() {
+    const app = await renderSoundScreens();
+    await runAndSettle(() => app.packDownloads.downloadPack('pianos'));
+    jest
+      .spyOn(app.phone.context, 'decodeAudioData')
+      .mockRejectedValueOnce(new Error('Decoding failed'));
+    await runAndSettle(() => app.navigation.navigate('SoundEditor', { soundId: 'test-piano' }));
+    await screen.findByText('This sound could not be loaded');
+    return app;
+  }
+
+  test('loses its banner after a retry', async () => {
+    await renderFailedEditor();
+
+    await pressControl('Try again');
+
+    expect(screen.queryByText('This sound could not be loaded')).toBeNull();
+  });
+
+  test('plays the edits made before the retry', async () => {
+    const { midiRouter } = await renderFailedEditor();
+    await dragSlider('Cutoff', 0);
+
+    await pressControl('Try again');
+
+    expect(midiRouter.sound).toMatchObject({
+      engineParams: { filter: { cutoffHz: 20 } },
+      sampleZones: [{ buffer: { text: 'audio' } }],
+    });
   });
 });
 
