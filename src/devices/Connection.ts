@@ -5,8 +5,8 @@ import type { BluetoothStatus } from './BluetoothStatus';
 import { InstrumentSession, type SessionDependencies } from './InstrumentSession';
 import type { Device } from './device';
 
-export const RECONNECT_INTERVAL_MS = 2_000;
-export const RECONNECT_WINDOW_MS = 30_000;
+const RECONNECT_INTERVAL_MS = 2_000;
+const RECONNECT_WINDOW_MS = 30_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 /** For an attempt that the user did not ask for, or that starts at the end of the retry window. */
 const SHORT_CONNECT_TIMEOUT_MS = 4_000;

@@ -2,7 +2,7 @@ import { SYSEX_END, SYSEX_START } from './constants';
 import type { MidiMessage } from './messages';
 
 /** The payload of the default ATT MTU, which every device accepts. */
-export const MAX_PACKET_LENGTH = 20;
+const MAX_PACKET_LENGTH = 20;
 
 // A timestamp of zero: the receiver applies each message on arrival.
 const HEADER = 0x80;
