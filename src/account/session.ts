@@ -15,6 +15,8 @@ export interface SessionState {
   readonly account: Account | null;
   /** Null for a guest, and for an account whose token the server has rejected. */
   readonly token: string | null;
+  /** True if the server has rejected the token since this launch. */
+  readonly wasTokenRejected: boolean;
 }
 
 export type DataChange = (transaction: Transaction) => Promise<void>;
@@ -56,7 +58,7 @@ function reportKeychainFailure(error: unknown): void {
 }
 
 function createSessionState(account: Account | null, token: string | null): SessionState {
-  return { ownerId: account?.id ?? GUEST_OWNER_ID, account, token };
+  return { ownerId: account?.id ?? GUEST_OWNER_ID, account, token, wasTokenRejected: false };
 }
 
 export async function loadSession(
@@ -104,7 +106,7 @@ export async function loadSession(
     },
     async expireToken(token) {
       if (store.getState().token === token) {
-        store.setState({ token: null });
+        store.setState({ token: null, wasTokenRejected: true });
         await tokenStorage.deleteToken().catch(reportKeychainFailure);
       }
     },

@@ -1,6 +1,6 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { isSessionExpired } from '../account/session';
+import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { RootStackParamList } from './routes';
 
@@ -9,17 +9,20 @@ export function useSignInOnExpiry(
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>,
 ): void {
   const { accountService, session, performanceGate } = useRuntime();
-  useEffect(
-    () =>
-      session.store.subscribe(async (state, previousState) => {
-        if (isSessionExpired(state) && previousState.token !== null) {
-          await accountService.waitForDeletion();
-          await performanceGate.waitUntilIdle();
-          if (isSessionExpired(session.store.getState()) && navigationRef.isReady()) {
-            navigationRef.navigate('SignIn', { reason: 'expired' });
-          }
-        }
-      }),
-    [accountService, session, performanceGate, navigationRef],
-  );
+  // State rather than an event: the requests at launch can be answered before the first render.
+  const wasTokenRejected = useStore(session.store, state => state.wasTokenRejected);
+
+  useEffect(() => {
+    async function openSignIn(): Promise<void> {
+      await accountService.waitForDeletion();
+      await performanceGate.waitUntilIdle();
+      if (session.store.getState().wasTokenRejected && navigationRef.isReady()) {
+        navigationRef.navigate('SignIn', { reason: 'expired' });
+      }
+    }
+
+    if (wasTokenRejected) {
+      void openSignIn();
+    }
+  }, [wasTokenRejected, accountService, session, performanceGate, navigationRef]);
 }
