@@ -1,12 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-/** The slot that receives a preset once it is saved. */
-export interface SlotTarget {
-  readonly setupId: string;
-  readonly slotIndex: number;
-}
+import type { SlotTarget } from '../setups/liveSetup';
 
 export type TabParamList = {
   Connect: undefined;

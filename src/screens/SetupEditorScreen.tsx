@@ -11,9 +11,7 @@ export function SetupEditorScreen({
     <SetupEditor
       setupId={setupId}
       onBack={() => navigation.goBack()}
-      onChooseSound={slotIndex =>
-        navigation.navigate('SoundPicker', { slotTarget: { setupId, slotIndex } })
-      }
+      onChooseSound={slotTarget => navigation.navigate('SoundPicker', { slotTarget })}
       onPlay={() => navigation.navigate('LiveMode', { setupId })}
     />
   );

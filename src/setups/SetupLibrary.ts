@@ -3,7 +3,14 @@ import type { Database } from '../database/Database';
 import type { Preset } from '../presets/preset';
 import type { DocumentCollection } from '../sync/DocumentCollection';
 import { appendNameSuffix } from '../utilities/documentName';
-import { EMPTY_SLOT, moveItem, sortSetups, type LiveSetup, type LiveSlot } from './liveSetup';
+import {
+  EMPTY_SLOT,
+  moveItem,
+  sortSetups,
+  type LiveSetup,
+  type LiveSlot,
+  type SlotTarget,
+} from './liveSetup';
 
 interface SetupLibraryDependencies {
   readonly database: Database;
@@ -32,13 +39,18 @@ export class SetupLibrary {
     return this.dependencies.setupCollection.remove(setupId);
   }
 
-  /** Keeps the volume and transpose of an existing slot. A `slotIndex` past the last slot appends one. */
-  fillSlot(setupId: string, slotIndex: number, presetId: string): Promise<void> {
-    return this.updateSlots(setupId, slots =>
-      slotIndex < slots.length
+  /**
+   * Keeps the volume and transpose of an existing slot. Appends one if `slotIndex` is past the last,
+   * or if sync has put another preset there since the user began to choose.
+   */
+  fillSlot({ setupId, slotIndex, replacedPresetId }: SlotTarget, presetId: string): Promise<void> {
+    return this.updateSlots(setupId, slots => {
+      const canReplace =
+        slotIndex < slots.length && [null, replacedPresetId].includes(slots[slotIndex].presetId);
+      return canReplace
         ? slots.map((slot, index) => (index === slotIndex ? { ...slot, presetId } : slot))
-        : [...slots, { ...EMPTY_SLOT, presetId }],
-    );
+        : [...slots, { ...EMPTY_SLOT, presetId }];
+    });
   }
 
   updateSlot(setupId: string, slotIndex: number, changes: Partial<LiveSlot>): Promise<void> {

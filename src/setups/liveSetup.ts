@@ -25,6 +25,14 @@ export const liveSetupSchema = z.object({
 export type LiveSlot = z.infer<typeof liveSlotSchema>;
 export type LiveSetup = z.infer<typeof liveSetupSchema>;
 
+/** The slot for which the user is choosing a sound. */
+export interface SlotTarget {
+  readonly setupId: string;
+  readonly slotIndex: number;
+  /** What the slot held when the user began to choose; null for a new or empty slot. */
+  readonly replacedPresetId: string | null;
+}
+
 export const EMPTY_SLOT: LiveSlot = {
   presetId: null,
   volume: volume.defaultValue,

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import type { Action } from '../../components';
-import type { RootStackParamList, SlotTarget } from '../../navigation/routes';
+import type { RootStackParamList } from '../../navigation/routes';
 import { isPreset, type ResolvedSound, type SoundOrPreset } from '../../presets/soundInventory';
 import type { SelectionState } from '../../presets/SoundSelection';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 
 export interface SelectionContext {
   /** The setup slot for which the user is choosing a sound. */
@@ -30,11 +31,11 @@ export function useSelectionAction(
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const [fillStatus, setFillStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
 
-  async function fillSlot({ setupId, slotIndex }: SlotTarget): Promise<void> {
+  async function fillSlot(target: SlotTarget): Promise<void> {
     setFillStatus('saving');
     try {
-      await setupLibrary.fillSlot(setupId, slotIndex, item.id);
-      navigation.popTo('SetupEditor', { setupId });
+      await setupLibrary.fillSlot(target, item.id);
+      navigation.popTo('SetupEditor', { setupId: target.setupId });
     } catch {
       setFillStatus('failed');
     }

@@ -1,9 +1,9 @@
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog, Dialog, NameDialog, PageFooter } from '../../components';
-import type { SlotTarget } from '../../navigation/routes';
 import type { Preset } from '../../presets/preset';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 import { getNameError } from '../../utilities/documentName';
 import { useLeaveGuard } from './useLeaveGuard';
 import type { SoundDraft } from './useSoundDraft';
@@ -48,7 +48,7 @@ export function EditorFooter({
     void soundSelection.selectSound(preset);
     try {
       if (slotTarget) {
-        await setupLibrary.fillSlot(slotTarget.setupId, slotTarget.slotIndex, preset.id);
+        await setupLibrary.fillSlot(slotTarget, preset.id);
       }
     } catch {
       setNotice({

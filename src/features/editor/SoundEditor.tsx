@@ -12,10 +12,10 @@ import {
   TextAction,
   TextField,
 } from '../../components';
-import type { SlotTarget } from '../../navigation/routes';
 import type { Preset } from '../../presets/preset';
 import { getUnavailableReason } from '../../presets/soundInventory';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 import type { EngineParams } from '../../synth/engineParams';
 import { layout, spacing, useColors, useIsCompactLayout } from '../../theme';
 import { getNameError } from '../../utilities/documentName';

@@ -3,10 +3,10 @@ import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactEle
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState, formatCount, Spinner } from '../../components';
-import type { SlotTarget } from '../../navigation/routes';
 import { filterSounds, sortPresets } from '../../presets/filterSounds';
 import type { Preset } from '../../presets/preset';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 import { layout, spacing, useIsCompactLayout } from '../../theme';
 import { SearchField } from '../browser/SearchField';
 import { SelectionFooter } from '../browser/SelectionFooter';

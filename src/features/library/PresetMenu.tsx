@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, ConfirmDialog, Dialog, formatCount, NameDialog } from '../../components';
-import type { SlotTarget } from '../../navigation/routes';
 import type { Preset } from '../../presets/preset';
 import { getUnavailableReason } from '../../presets/soundInventory';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 import { useResolvedSound } from '../browser/useResolvedSound';
 
 const MAX_LISTED_SETUP_COUNT = 3;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState, NameDialog, Page, PageFooter, PageHeader, Spinner } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { MAX_SLOT_COUNT } from '../../setups/liveSetup';
+import { MAX_SLOT_COUNT, type SlotTarget } from '../../setups/liveSetup';
 import { useIsCompactLayout } from '../../theme';
 import { CurveImage, LOGO_CURVE } from '../soundDrawing';
 import { SlotList } from './SlotList';
@@ -12,7 +12,7 @@ import { UNPLAYABLE_SETUP_MESSAGE, useIsSetupPlayable, useSetupPresets } from '.
 interface SetupEditorProps {
   setupId: string;
   onBack: () => void;
-  onChooseSound: (slotIndex: number) => void;
+  onChooseSound: (slotTarget: SlotTarget) => void;
   onPlay: () => void;
 }
 
@@ -80,7 +80,10 @@ export function SetupEditor({
           drawing={<CurveImage curve={LOGO_CURVE} size={isCompact ? 96 : 150} isMuted />}
           title="Choose the first sound"
           message="Each slot holds a sound with its own volume and transpose."
-          action={{ label: 'Add slot', onPress: () => onChooseSound(0) }}
+          action={{
+            label: 'Add slot',
+            onPress: () => onChooseSound({ setupId, slotIndex: 0, replacedPresetId: null }),
+          }}
         />
       )}
       {isRenaming && (

@@ -4,7 +4,13 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { AppText, FormRow, FormSection, TextAction } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { MAX_SLOT_COUNT, moveItem, type LiveSetup, type LiveSlot } from '../../setups/liveSetup';
+import {
+  MAX_SLOT_COUNT,
+  moveItem,
+  type LiveSetup,
+  type LiveSlot,
+  type SlotTarget,
+} from '../../setups/liveSetup';
 import { layout, motion } from '../../theme';
 import { SaveFailureDialog } from './SaveFailureDialog';
 import { SlotRow } from './SlotRow';
@@ -12,7 +18,7 @@ import { useKeyedSlots } from './useKeyedSlots';
 
 interface SlotListProps {
   setup: LiveSetup;
-  onChooseSound: (slotIndex: number) => void;
+  onChooseSound: (slotTarget: SlotTarget) => void;
 }
 
 /** Every edit is stored as it is made. */
@@ -22,6 +28,11 @@ export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement 
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { rows, applyEdit } = useKeyedSlots(setup.slots, () => setHasSaveFailed(true));
+
+  function chooseSound(slotIndex: number): void {
+    const replacedPresetId = rows[slotIndex]?.slot.presetId ?? null;
+    onChooseSound({ setupId: setup.id, slotIndex, replacedPresetId });
+  }
 
   function moveSlot(fromIndex: number, toIndex: number): void {
     if (fromIndex !== toIndex) {
@@ -75,7 +86,7 @@ export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement 
             onToggle={() => setExpandedKey(key === expandedKey ? null : key)}
             onMove={toIndex => moveSlot(index, toIndex)}
             onChange={changes => updateSlot(index, changes)}
-            onChooseSound={() => onChooseSound(index)}
+            onChooseSound={() => chooseSound(index)}
             onRemove={() => removeSlot(index)}
           />
         )}
@@ -86,7 +97,7 @@ export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement 
             <TextAction
               label="Add slot"
               leadingIcon="plus"
-              onPress={() => onChooseSound(rows.length)}
+              onPress={() => chooseSound(rows.length)}
             />
           ) : (
             <AppText variant="caption" tone="secondary">

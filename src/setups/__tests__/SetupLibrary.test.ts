@@ -27,7 +27,10 @@ test('keeps the volume and transpose when a slot gets another sound', async () =
   const { id } = await app.createSetup(['A']);
   await app.setupLibrary.updateSlot(id, 0, { volume: 0.5, transpose: -12 });
 
-  await app.setupLibrary.fillSlot(id, 0, 'preset-B');
+  await app.setupLibrary.fillSlot(
+    { setupId: id, slotIndex: 0, replacedPresetId: 'preset-A' },
+    'preset-B',
+  );
 
   expect(app.getSetup(id)?.slots).toEqual([{ presetId: 'preset-B', volume: 0.5, transpose: -12 }]);
 });
@@ -35,15 +38,29 @@ test('keeps the volume and transpose when a slot gets another sound', async () =
 test('appends a slot when slotIndex is past the last one', async () => {
   const { id } = await app.createSetup(['A']);
 
-  await app.setupLibrary.fillSlot(id, 5, 'preset-B');
+  await app.setupLibrary.fillSlot(
+    { setupId: id, slotIndex: 5, replacedPresetId: null },
+    'preset-B',
+  );
 
   expect(getPresetIds(id)).toEqual(['preset-A', 'preset-B']);
 });
 
+test('appends a slot when sync has moved another preset to slotIndex', async () => {
+  const { id } = await app.createSetup(['A', 'B']);
+  const slotTarget = { setupId: id, slotIndex: 0, replacedPresetId: 'preset-A' };
+  await app.setupLibrary.moveSlot(id, 1, 0);
+
+  await app.setupLibrary.fillSlot(slotTarget, 'preset-C');
+
+  expect(getPresetIds(id)).toEqual(['preset-B', 'preset-A', 'preset-C']);
+});
+
 test('rejects a 17th slot', async () => {
   const { id } = await app.createSetup(Array(16).fill('A'));
+  const slotTarget = { setupId: id, slotIndex: 16, replacedPresetId: null };
 
-  await expect(app.setupLibrary.fillSlot(id, 16, 'preset-A')).rejects.toThrow();
+  await expect(app.setupLibrary.fillSlot(slotTarget, 'preset-A')).rejects.toThrow();
 });
 
 test.each([{ transpose: 25 }, { transpose: 0.5 }, { volume: 1.1 }])(

@@ -124,7 +124,9 @@ describe('choosing a sound for a slot', () => {
     const { id: setupId } = await app.setupLibrary.createSetup('Friday');
     await runAndSettle(() => app.navigation.navigate('SetupEditor', { setupId }));
     await runAndSettle(() =>
-      app.navigation.navigate('SoundPicker', { slotTarget: { setupId, slotIndex: 0 } }),
+      app.navigation.navigate('SoundPicker', {
+        slotTarget: { setupId, slotIndex: 0, replacedPresetId: null },
+      }),
     );
     return () => app.setupCollection.store.getState().documents.get(setupId)?.slots;
   }
@@ -139,6 +141,20 @@ describe('choosing a sound for a slot', () => {
 
     expect(getSlots()).toMatchObject([{ presetId: preset.id }]);
     expect(app.navigation.getCurrentRoute()?.name).toBe('SetupEditor');
+  });
+
+  test('keeps a slot that another phone added meanwhile', async () => {
+    const app = await renderSoundScreens();
+    const preset = await app.createPreset('Drone');
+    const getSlots = await openPicker(app);
+    const [setup] = app.setupCollection.store.getState().documents.values();
+    const remoteSlot = { presetId: 'remote-preset', volume: 1, transpose: 0 };
+    await runAndSettle(() => app.setupCollection.save({ ...setup, slots: [remoteSlot] }));
+
+    await pressControl('Drone');
+    await pressControl('Use in slot 1');
+
+    expect(getSlots()).toMatchObject([remoteSlot, { presetId: preset.id }]);
   });
 
   test('fills the slot with a catalogue sound once it is saved', async () => {

@@ -137,7 +137,7 @@ describe('saving', () => {
 
   test('says that the sound is saved when its setup no longer exists', async () => {
     const { navigation } = await renderSoundScreens();
-    const slotTarget = { setupId: 'deleted-setup', slotIndex: 0 };
+    const slotTarget = { setupId: 'deleted-setup', slotIndex: 0, replacedPresetId: null };
     await runAndSettle(() =>
       navigation.navigate('SoundEditor', { soundId: 'test-pad', slotTarget }),
     );
