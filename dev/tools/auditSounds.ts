@@ -27,7 +27,10 @@ function readSoundIds(fileName: string): string[] {
   if (!fs.existsSync(filePath)) {
     throw new Error(`--file must name a file in ${SOUND_DIRECTORY}, got "${fileName}"`);
   }
-  return Array.from(fs.readFileSync(filePath, 'utf8').matchAll(SOUND_ID_PATTERN), match => match[1]);
+  return Array.from(
+    fs.readFileSync(filePath, 'utf8').matchAll(SOUND_ID_PATTERN),
+    match => match[1],
+  );
 }
 
 function formatReport(report: SoundReport): string {

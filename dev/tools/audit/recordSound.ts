@@ -12,7 +12,8 @@ export const TAIL_SECONDS = 0.6;
 
 const VELOCITY = 100;
 const FULL_VELOCITY = 127;
-const DRY_NOTES = [36, 48, 60, 72, 84];
+/** Not all Cs: those would share a phase at the note-off, and a position in their sample zones. */
+const DRY_NOTES = [36, 47, 61, 74, 84];
 const PLAYED_NOTES = [48, 60, 72];
 const BASS_NOTES = [36, 48, 60];
 const CHORD_NOTES = [48, 55, 60, 64, 67, 72];

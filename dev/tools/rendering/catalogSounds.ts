@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import type { CatalogSound } from '../../../src/catalog/catalogTypes';
+import type { CatalogSound, SoundPack } from '../../../src/catalog/catalogTypes';
 import {
   decodeSampleSet,
   readPackIndex,
@@ -12,6 +12,7 @@ import type { PlayableSound } from '../../../src/synth/playableSound';
 import { SERVER_DIRECTORY, requireServerPython } from '../serverPython';
 
 export interface ExportedCatalog {
+  readonly packs: readonly SoundPack[];
   readonly sounds: readonly CatalogSound[];
   /** The absolute path of each sampled pack's file, by pack id. */
   readonly packFiles: Readonly<Record<string, string>>;

@@ -17,26 +17,15 @@ sounds:
         level: 0.55
         velocityToLevel: 0.5
         envelope: { decaySeconds: 4, sustainLevel: 0.1 }
-      - type: wave
-        shape: sine
+      - type: harmonics
+        amplitudes: [1, 0, 0.22]
         semitones: 33.93
-        level: 0.22
+        level: 0.23
         velocityToLevel: 0.4
         keyToLevelDb: -4
-        envelope: { decaySeconds: 0.6 }
-      - type: wave
-        shape: sine
-        semitones: 51.78
-        level: 0.06
-        velocityToLevel: 0.5
-        keyToLevelDb: -6
-        envelope: { decaySeconds: 0.22 }
+        envelope: { decaySeconds: 0.5 }
     envelope: { attackSeconds: 0.002, decaySeconds: 13, sustainLevel: 0, releaseSeconds: 0.22 }
-    modulation:
-      keyToDecay: 0.45
-      keyToPan: 0.25
-      velocityToLevel: 0.65
-      lfo: { rateHz: 3.6, panDepth: 0.22 }
+    modulation: { keyToDecay: 0.45, velocityToLevel: 0.65, lfo: { rateHz: 3.6, panDepth: 0.22 } }
     effects: [{ type: reverb, wet: 0.14, params: { decaySeconds: 1.6 } }]
     level: 0.72
 
@@ -230,9 +219,8 @@ sounds:
         index: 2.2
         indexEnvelope: { decaySeconds: 2.4, sustainLevel: 0.12 }
         velocityToIndex: 0.7
-      - type: fm
-        ratio: 9
-        index: 0.7
+      - type: harmonics
+        amplitudes: [1, 0, 0, 0, 0, 0, 0, 0.35, 0, 0.35]
         semitones: 12
         level: 0.14
         envelope: { decaySeconds: 0.7 }

@@ -284,16 +284,15 @@ sounds:
     name: Crystal Bells
     tags: [bell, fm, eighties]
     sources:
-      - type: fm
-        ratio: 3.5
-        index: 2.4
-        indexEnvelope: { decaySeconds: 3 }
-        keyToIndex: 0.4
-        pan: -0.3
+      - { type: fm, ratio: 3.5, index: 2.4, indexEnvelope: { decaySeconds: 3 }, keyToIndex: 0.4 }
+      - type: harmonics
+        amplitudes: [1, 0, 0, 0, 0, 0.4, 0, 0.4, 0, 0, 0, 0, 0.08, 0, 0.08]
+        semitones: 12
+        level: 0.45
+        envelope: { decaySeconds: 2 }
       - { type: wave, shape: sine, level: 0.7 }
-      - { type: fm, ratio: 7, semitones: 12, level: 0.4, envelope: { decaySeconds: 2 }, pan: 0.4 }
     envelope: { attackSeconds: 0.002, decaySeconds: 6, sustainLevel: 0, releaseSeconds: 2.5 }
     effects:
       - { type: delay, wet: 0.25, params: { timeSeconds: 0.25, feedback: 0.4, toneHz: 7000 } }
       - { type: reverb, wet: 0.3, params: { decaySeconds: 3.5, dampingHz: 10000 } }
-    level: 0.69
+    level: 0.68

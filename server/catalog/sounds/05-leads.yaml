@@ -237,8 +237,8 @@ sounds:
       - type: wave
         shape: pulse
         pulseWidth: 0.3
-        unison: { voiceCount: 3, detuneCents: 32, stereoSpread: 0.7 }
-      - { type: wave, shape: sawtooth, semitones: -12, level: 0.7 }
+        unison: { voiceCount: 2, detuneCents: 30, stereoSpread: 0.9 }
+      - { type: wave, shape: sawtooth, semitones: -12, level: 0.8 }
     envelope: { attackSeconds: 0.02, releaseSeconds: 0.3 }
     modulation: { pitchEnvelope: { semitones: -7, decaySeconds: 0.25 }, velocityToLevel: 0.2 }
     voiceMode: mono
@@ -246,7 +246,7 @@ sounds:
     effects:
       - { type: chorus, wet: 0.55, params: { rateHz: 2.2, depth: 0.8 } }
       - { type: reverb, wet: 0.16 }
-    level: 0.54
+    level: 0.5
 
   - id: singing-wire
     name: Singing Wire

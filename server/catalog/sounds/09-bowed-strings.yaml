@@ -186,20 +186,48 @@ sounds:
     name: Disco Octaves
     tags: [ensemble, disco, bright]
     sources:
-      - type: wave
-        shape: sawtooth
-        semitones: 12
+      - type: harmonics
+        amplitudes:
+          [
+            0,
+            1,
+            0,
+            0.9,
+            0,
+            0.33,
+            0,
+            0.48,
+            0,
+            0.2,
+            0,
+            0.3,
+            0,
+            0.14,
+            0,
+            0.24,
+            0,
+            0.11,
+            0,
+            0.19,
+            0,
+            0.09,
+            0,
+            0.15,
+            0,
+            0.08,
+            0,
+            0.13,
+          ]
         unison: { voiceCount: 3, detuneCents: 9, stereoSpread: 0.7 }
-      - { type: wave, shape: sawtooth, semitones: 24, level: 0.5 }
-      - { type: wave, shape: sawtooth, level: 0.5 }
+      - { type: wave, shape: sawtooth, level: 0.45 }
     envelope: { attackSeconds: 0.03, releaseSeconds: 0.2 }
     filter: { cutoffHz: 6500, resonance: 0.1 }
     modulation:
       velocityToCutoffOctaves: 1.2
-      pitchEnvelope: { semitones: -1, decaySeconds: 0.12 }
+      pitchEnvelope: { semitones: -0.8, decaySeconds: 0.14 }
       lfo: { rateHz: 6.2, delaySeconds: 0.2, pitchCents: 10 }
     effects: [{ type: reverb, wet: 0.2, params: { decaySeconds: 1.5, dampingHz: 9000 } }]
-    level: 0.62
+    level: 0.65
 
   - id: flageolets
     name: Flageolets
@@ -266,10 +294,6 @@ sounds:
         filter: { cutoffHz: 800, resonance: 0.55 }
         level: 1.4
       - { type: wave, shape: sawtooth, filter: { cutoffHz: 3300, resonance: 0.6 }, level: 1.6 }
-      - type: harmonics
-        amplitudes: [0, 1, 0.8, 0.6, 0, 0.5, 0, 0.4]
-        level: 0.12
-        envelope: { attackSeconds: 0.8, decaySeconds: 1, sustainLevel: 1 }
     envelope: { attackSeconds: 0.1, releaseSeconds: 0.6 }
     modulation:
       velocityToLevel: 0.4

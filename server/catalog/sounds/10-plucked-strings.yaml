@@ -106,12 +106,7 @@ sounds:
             0.025,
             0.02,
           ]
-      - { type: noise, level: 0.25, filter: { cutoffHz: 4500 }, envelope: { decaySeconds: 0.04 } }
-      - type: noise
-        color: brown
-        level: 0.6
-        filter: { cutoffHz: 110, resonance: 0.5 }
-        envelope: { decaySeconds: 0.15 }
+      - { type: noise, color: pink, level: 0.45, envelope: { decaySeconds: 0.06 } }
     envelope: { attackSeconds: 0.002, decaySeconds: 6.5, sustainLevel: 0, releaseSeconds: 0.35 }
     filter: { cutoffHz: 2200 }
     modulation:
@@ -120,7 +115,7 @@ sounds:
       velocityToCutoffOctaves: 1.6
       keyToDecay: 0.4
     effects: [{ type: reverb, wet: 0.13, params: { decaySeconds: 1.3, dampingHz: 8000 } }]
-    level: 0.85
+    level: 0.86
 
   - id: jangle-twelve
     name: Jangle Twelve
@@ -301,12 +296,13 @@ sounds:
     modulation:
       filterEnvelope: { amountOctaves: 1.2, decaySeconds: 1.2 }
       velocityToCutoffOctaves: 1.2
+      velocityToLevel: 0.55
       pitchEnvelope: { semitones: 0.3, decaySeconds: 0.2 }
       lfo: { rateHz: 6, shape: triangle, amplitudeDepth: 0.75 }
     effects:
       - { type: delay, wet: 0.16, params: { timeSeconds: 0.11, feedback: 0.2 } }
       - { type: reverb, wet: 0.3, params: { decaySeconds: 2.4, dampingHz: 4200 } }
-    level: 1.31
+    level: 1.27
 
   - id: lap-steel
     name: Lap Steel

@@ -523,23 +523,22 @@ sounds:
     name: Tine Cloud
     tags: [electric-piano, layered, ballad]
     sources:
-      - type: fm
-        index: 2.2
-        indexEnvelope: { decaySeconds: 2, sustainLevel: 0.15 }
-        velocityToIndex: 0.7
+      - type: harmonics
+        amplitudes: [1, 0.55, 0.3, 0.12, 0.05, 0, 0.1]
+        velocityToLevel: 0.3
         envelope: { decaySeconds: 4.5 }
       - type: wave
         shape: sawtooth
         unison: { voiceCount: 3, detuneCents: 8, stereoSpread: 0.9 }
-        filter: { type: lowpass, cutoffHz: 750 }
         level: 0.5
         envelope: { attackSeconds: 1.1, decaySeconds: 1, sustainLevel: 1 }
     envelope: { attackSeconds: 0.003, releaseSeconds: 1.6 }
-    modulation: { velocityToLevel: 0.55 }
+    filter: { cutoffHz: 1000 }
+    modulation: { filterEnvelope: { amountOctaves: 1.6, decaySeconds: 1.5 }, velocityToLevel: 0.55 }
     effects:
       - { type: chorus, wet: 0.3, params: { rateHz: 0.5 } }
       - { type: reverb, wet: 0.32, params: { decaySeconds: 3.6 } }
-    level: 1.09
+    level: 1.05
 
   - id: fireflies
     name: Fireflies

@@ -222,7 +222,7 @@ sounds:
             noiseFilterType: highpass
             noiseCutoffHz: 3600
             noiseDecaySeconds: 0.45
-          tom: { toneDecaySeconds: 0.35, drive: 0.3 }
+          tom: { toneDecaySeconds: 0.35, overtoneLevel: 0 }
           crash: { noiseFilterType: highpass, noiseCutoffHz: 2200, noiseDecaySeconds: 1.6 }
     envelope: { attackSeconds: 0.001 }
     filter: { cutoffHz: 4600, resonance: 0.2 }
@@ -425,20 +425,14 @@ sounds:
             overtoneLevel: 1
             toneDecaySeconds: 0.45
             drive: 0.7
-            metalLevel: 1.2
+            noiseLevel: 0
+            metalLevel: 1.8
             metalSemitones: -12
             noiseDecaySeconds: 0.45
             noiseFilterType: bandpass
             noiseCutoffHz: 1700
             noiseResonance: 0.4
-          tom:
-            frequencyHz: 140
-            overtoneRatio: 3.4
-            overtoneLevel: 0.9
-            drive: 0.6
-            metalLevel: 0.6
-            metalSemitones: -17
-            noiseDecaySeconds: 0.3
+          tom: { frequencyHz: 140, overtoneRatio: 3.4, overtoneLevel: 0.9, noiseLevel: 0 }
           closedHat:
             metalSemitones: -10
             noiseFilterType: bandpass
@@ -457,13 +451,18 @@ sounds:
             noiseFilterType: bandpass
             noiseCutoffHz: 800
             noiseResonance: 0.5
-          crash: { metalSemitones: -15, noiseFilterType: highpass, noiseCutoffHz: 900 }
+          crash:
+            noiseLevel: 0
+            metalLevel: 1.1
+            metalSemitones: -15
+            noiseFilterType: highpass
+            noiseCutoffHz: 900
           cowbell: { frequencyHz: 830, overtoneRatio: 2.41, toneDecaySeconds: 1.1 }
     envelope: { attackSeconds: 0.001 }
     effects:
       - { type: distortion, wet: 0.75, params: { drive: 0.55, toneHz: 7000 } }
       - { type: reverb, wet: 0.22, params: { decaySeconds: 1.5, dampingHz: 5000 } }
-    level: 0.38
+    level: 0.4
 
   - id: hand-percussion-kit
     name: Hand Percussion Kit

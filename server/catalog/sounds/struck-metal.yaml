@@ -46,9 +46,9 @@ sounds:
     sources: [{ type: sample, sampleSetId: xylophone, semitones: 12 }]
     envelope: *undamped
     filter: { cutoffHz: 16000 }
-    modulation: { keyToPan: 0.4, velocityToCutoffOctaves: 2 }
+    modulation: { keyToPan: 0.4, velocityToCutoffOctaves: 2, velocityToLevel: 0.5 }
     effects: *stage
-    level: 2.74
+    level: 2.56
 
   - id: orchestra-bells
     name: Orchestra Bells
@@ -92,8 +92,9 @@ sounds:
     tags: [steel-drum, mallet, calypso]
     sources: [{ type: sample, sampleSetId: steel-pan }]
     envelope: *undamped
+    modulation: { velocityToLevel: 0.4 }
     effects: *stage
-    level: 2.69
+    level: 2.33
 
   - id: handpan
     name: Handpan

@@ -68,7 +68,7 @@ sounds:
     name: Rewound Tines
     category: pads
     tags: [electric-piano, tine, swell, ambient]
-    sources: [{ type: sample, sampleSetId: bell-tine }]
+    sources: [{ type: sample, sampleSetId: bell-tine, keyToLevelDb: 3.5 }]
     envelope: { attackSeconds: 1.8, releaseSeconds: 0.12 }
     filter: { cutoffHz: 500 }
     modulation:

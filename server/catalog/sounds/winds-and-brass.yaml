@@ -123,7 +123,7 @@ sounds:
     level: 3.3
 
   - id: harmon-mute
-    name: Harmon Mute
+    name: Midnight Mute
     tags: [brass, trumpet, muted, jazz, breath]
     sources: [{ type: sample, sampleSetId: harmon-trumpet }]
     envelope: *tongued

@@ -46,11 +46,12 @@ sounds:
     modulation:
       {
         keyToCutoff: 0.6,
+        velocityToLevel: 0.4,
         velocityToCutoffOctaves: 1,
         filterEnvelope: { amountOctaves: 3, decaySeconds: 0.25 },
       }
     effects: [{ type: distortion, wet: 0.5, params: { drive: 0.4, toneHz: 4000 } }]
-    level: 5.3
+    level: 4.7
 
   - id: full-stack
     name: Full Stack
