@@ -5,6 +5,7 @@ import { resolveSound, type ResolvedSound, type SoundInventory } from '../preset
 import type { SoundLoader } from '../presets/SoundLoader';
 import { getSlotPreset, type LiveSetup } from '../setups/liveSetup';
 import type { DocumentCollection } from '../sync/DocumentCollection';
+import { waitUntil } from '../utilities/waitUntil';
 
 /** A filled slot as it was when Live Mode opened. Later changes to the library do not reach it. */
 export interface LoadedSlot {
@@ -21,27 +22,14 @@ export interface SlotLoaderDependencies {
   readonly soundLoader: Pick<SoundLoader, 'loadPlayableSound'>;
 }
 
-async function waitForPresets({
-  store,
-}: SlotLoaderDependencies['presetCollection']): Promise<ReadonlyMap<string, Preset>> {
-  while (store.getState().status === 'loading') {
-    await new Promise<void>(resolve => {
-      const unsubscribe = store.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-  return store.getState().documents;
-}
-
 /** Reads and decodes every filled slot, one at a time to limit peak memory. A failed slot blocks no other. */
 export async function loadSetupSlots(
   { inventory, presetCollection, soundLoader }: SlotLoaderDependencies,
   setup: LiveSetup,
   onProgress: (fraction: number) => void,
 ): Promise<LoadedSlot[]> {
-  const presets = await waitForPresets(presetCollection);
+  await waitUntil(presetCollection.store, state => state.status !== 'loading');
+  const presets = presetCollection.store.getState().documents;
   const loadedSlots: LoadedSlot[] = [];
   for (const [index, slot] of setup.slots.entries()) {
     const preset = getSlotPreset(slot, presets);
