@@ -26,7 +26,7 @@ const WRITE_BATCH_SIZE = 25;
 export type RefreshStatus = 'idle' | 'refreshing' | 'offline' | 'failed';
 
 export interface CatalogState {
-  /** By id, in catalogue order, including withdrawn ones. */
+  /** By id, including withdrawn ones: the bundled sounds in their curated order, then the others as received. */
   readonly sounds: ReadonlyMap<string, CatalogSound>;
   readonly packs: ReadonlyMap<string, SoundPack>;
   readonly refreshStatus: RefreshStatus;
