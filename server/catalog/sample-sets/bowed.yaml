@@ -2,8 +2,8 @@ sampleSets:
   - id: violin
     rootNotes: [55, 59, 63, 67, 71, 75, 79, 83, 88, 94]
     velocitySplits: [80]
-    sampleSeconds: 2.1
-    loopSeconds: 1.4
+    sampleSeconds: 1.8
+    loopSeconds: 1.2
     model: &bowed
       type: sustained
       spectralSlope: 0.9
@@ -59,8 +59,8 @@ sampleSets:
   - id: cello
     rootNotes: [36, 40, 44, 48, 52, 56, 60, 65, 70, 77]
     velocitySplits: [80]
-    sampleSeconds: 2.2
-    loopSeconds: 1.5
+    sampleSeconds: 1.8
+    loopSeconds: 1.2
     model:
       <<: *bowed
       sourceCutoffHz: 3800

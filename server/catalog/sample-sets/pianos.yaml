@@ -2,10 +2,10 @@
 # decay times here are therefore longer than those of the real instruments.
 sampleSets:
   - id: grand
-    rootNotes: [28, 36, 43, 49, 55, 60, 65, 70, 76, 82, 89, 98]
+    rootNotes: [28, 36, 43, 49, 55, 60, 65, 71, 78, 86, 96]
     velocitySplits: [54, 94]
-    sampleSeconds: { 28: 1.5, 65: 1.5, 76: 1.15, 98: 0.55 }
-    loopSeconds: { 28: 0.65, 65: 0.5, 98: 0.15 }
+    sampleSeconds: { 28: 1.3, 65: 1.2, 78: 0.92, 96: 0.5 }
+    loopSeconds: { 28: 0.55, 65: 0.45, 96: 0.15 }
     model:
       type: string
       inharmonicity:
@@ -32,8 +32,8 @@ sampleSets:
   - id: felt
     rootNotes: &piano-roots [29, 37, 44, 50, 56, 61, 67, 73, 80, 87, 96]
     velocitySplits: [80]
-    sampleSeconds: &piano-seconds { 29: 2.1, 67: 1.9, 96: 0.9 }
-    loopSeconds: &piano-loops { 29: 0.8, 67: 0.6, 96: 0.2 }
+    sampleSeconds: &piano-seconds { 29: 2, 67: 1.75, 96: 0.85 }
+    loopSeconds: &piano-loops { 29: 0.75, 67: 0.55, 96: 0.2 }
     model:
       type: string
       inharmonicity:
@@ -138,8 +138,8 @@ sampleSets:
   - id: tine
     rootNotes: &electric-roots [31, 38, 44, 50, 56, 62, 68, 75, 83, 92]
     velocitySplits: [58, 98]
-    sampleSeconds: &electric-seconds { 31: 1.7, 62: 1.6, 92: 0.9 }
-    loopSeconds: &electric-loops { 31: 0.5, 62: 0.25, 92: 0.15 }
+    sampleSeconds: &electric-seconds { 31: 1.4, 62: 1.3, 92: 0.75 }
+    loopSeconds: &electric-loops { 31: 0.4, 62: 0.2, 92: 0.15 }
     model:
       type: electric-piano
       pickup: magnetic

@@ -303,8 +303,8 @@ sampleSets:
   - id: horn-section
     rootNotes: [38, 44, 50, 55, 60, 65, 70, 76]
     velocitySplits: [90]
-    sampleSeconds: 2.4
-    loopSeconds: 1.8
+    sampleSeconds: 2.2
+    loopSeconds: 1.6
     model:
       <<: *brass
       playerCount: 3
@@ -321,8 +321,8 @@ sampleSets:
   - id: brass-section
     rootNotes: [38, 45, 51, 57, 62, 67, 72, 77, 83]
     velocitySplits: [84]
-    sampleSeconds: 2.2
-    loopSeconds: 1.7
+    sampleSeconds: 2
+    loopSeconds: 1.5
     model:
       <<: *brass
       playerCount: 4

@@ -62,7 +62,7 @@ def test_a_sound_problem_names_the_file_the_sound_and_the_field(catalog_source, 
     ("changes", "expected"),
     [
         ({"sampleSeconds": 3.5}, "sampleSeconds: a sample must last at most 3 s, got 3.5 s"),
-        ({"rootNotes": list(range(100))}, "the samples must last at most 46 s in total, got 50 s"),
+        ({"rootNotes": list(range(100))}, "the samples must last at most 36 s in total, got 50 s"),
         ({"rootNotes": [60, 48]}, "rootNotes must be in ascending order"),
         ({"loopSeconds": 0.45}, "sampleSeconds must be at least 0.65 at note 48, got 0.5"),
         ({"loopSeconds": 0.01}, "loopSeconds must be at least 0.1"),
