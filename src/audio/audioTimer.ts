@@ -17,15 +17,17 @@ export function setAudioTimeout(
 }
 
 export interface AudioThrottle {
-  /** Runs the task now, or when the interval since its last run has passed. */
+  /** Runs the task now, or else on the first clock tick that the rate allows. */
   request(): void;
   cancel(): void;
 }
 
+/** Runs `task` once an interval on average, and up to `burstCount` times at once after a pause. */
 export function createAudioThrottle(
   timing: AudioTiming,
   intervalSeconds: number,
   task: () => void,
+  burstCount = 1,
 ): AudioThrottle {
   let nextRunTime = 0;
   let cancelTimeout: (() => void) | null = null;
@@ -37,13 +39,14 @@ export function createAudioThrottle(
 
   function runTask(): void {
     cancel();
-    nextRunTime = timing.context.currentTime + intervalSeconds;
+    nextRunTime = Math.max(nextRunTime, timing.context.currentTime) + intervalSeconds;
     task();
   }
 
   return {
     request() {
-      const remainingSeconds = nextRunTime - timing.context.currentTime;
+      const burstSeconds = (burstCount - 1) * intervalSeconds;
+      const remainingSeconds = nextRunTime - burstSeconds - timing.context.currentTime;
       if (remainingSeconds <= 0) {
         runTask();
       } else {

@@ -8,6 +8,7 @@ import type { SettingsService } from '../settings/appSettings';
 import type { StoredState } from '../settings/storedState';
 import type { LiveSetup } from '../setups/liveSetup';
 import type { PerformanceGate } from '../utilities/performanceGate';
+import { runStepsInSlices } from '../utilities/steps';
 import { loadSetupSlots, type LoadedSlot, type SlotLoaderDependencies } from './loadSetupSlots';
 import { QUICK_CONTROL_NAMES, type QuickControlName } from './quickControls';
 
@@ -69,7 +70,7 @@ export class LiveSession {
     this.resumeStore = dependencies.storedResume.store;
   }
 
-  /** Loads every slot, then starts on `slotIndex`, or on the first playable slot if that one is not. */
+  /** Loads and prepares every slot, then starts on `slotIndex`, or on the first playable slot if that one is not. */
   async open(setup: LiveSetup, slotIndex = 0): Promise<void> {
     const { keepAwake, midiRouter, performanceGate, settings } = this.dependencies;
     this.stopPlayback();
@@ -77,12 +78,16 @@ export class LiveSession {
     performanceGate.setLive(true);
     keepAwake.setEnabled(true);
     this.store.setState({ ...CLOSED_STATE, status: 'loading', setupName: setup.name });
-
-    const slots = await loadSetupSlots(this.dependencies, setup, loadProgress => {
+    // Decoding fills the first half of the progress bar, and preparing the second.
+    const reportProgress = (loadProgress: number): void => {
       if (generation === this.openGeneration) {
         this.store.setState({ loadProgress });
       }
-    });
+    };
+
+    const slots = await loadSetupSlots(this.dependencies, setup, fraction =>
+      reportProgress(fraction / 2),
+    );
     if (generation !== this.openGeneration) {
       return;
     }
@@ -104,6 +109,12 @@ export class LiveSession {
       this.activeIndex = index;
       this.schedulePublish();
     });
+    await runStepsInSlices(
+      midiRouter.prepareSounds(fraction => reportProgress((1 + fraction) / 2)),
+    );
+    if (generation !== this.openGeneration) {
+      return;
+    }
     this.store.setState({
       status: 'ready',
       slots,

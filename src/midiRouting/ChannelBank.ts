@@ -5,6 +5,7 @@ import { MAX_VOICE_COUNT } from '../synth/voices/VoiceAllocator';
 import { ChannelState } from './ChannelState';
 import { computeExpression, type ControllerValues } from './controllerValues';
 import { MPE_MEMBER_BEND_RANGE, MpeZones } from './MpeZones';
+import { isAnyChannel, type ChannelPredicate } from './NoteTracker';
 
 /** The expression of a channel, or of one MPE note. */
 interface Follower {
@@ -91,13 +92,15 @@ export class ChannelBank {
     this.publishAllChannels();
   }
 
-  /** Sets the zones, and gives every channel the default bend range of its role. */
-  configure(zones: MpeZones, bendRange: number): void {
+  /** Sets the zones, and gives each affected channel the default bend range of its role. */
+  configure(zones: MpeZones, bendRange: number, isAffected: ChannelPredicate = isAnyChannel): void {
     this.zones = zones;
     const nonMemberRange = zones.isEmpty() ? bendRange : DEFAULT_BEND_RANGE;
     this.channels.forEach(({ values }, index) => {
       const isMember = zones.getManagerIndex(index) !== null;
-      values.bendRange = isMember ? MPE_MEMBER_BEND_RANGE : nonMemberRange;
+      if (isAffected(index)) {
+        values.bendRange = isMember ? MPE_MEMBER_BEND_RANGE : nonMemberRange;
+      }
     });
     this.publishAllChannels();
   }

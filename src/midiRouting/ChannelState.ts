@@ -25,24 +25,24 @@ export class ChannelState {
   private rpnMsb = RPN_NULL;
   private rpnLsb = RPN_NULL;
 
-  /** Returns false when `controller` is not a continuous control of the sound. */
-  setContinuousController(controller: number, value: number): boolean {
-    const ratio = value / MAX_DATA_VALUE;
+  /** A null `value` is the initial state. Returns false when `controller` is not a continuous control. */
+  setContinuousController(controller: number, value: number | null): boolean {
+    const ratio = value === null ? null : value / MAX_DATA_VALUE;
     switch (controller) {
       case CC_MODULATION:
-        this.values.modulation = ratio;
+        this.values.modulation = ratio ?? 0;
         return true;
       case CC_BREATH:
         this.values.breath = ratio;
         return true;
       case CC_VOLUME:
-        this.values.volume = ratio;
+        this.values.volume = ratio ?? 1;
         return true;
       case CC_EXPRESSION:
         this.values.expression = ratio;
         return true;
       case CC_TIMBRE:
-        this.values.timbre = (value - TIMBRE_CENTER) / TIMBRE_CENTER;
+        this.values.timbre = ((value ?? TIMBRE_CENTER) - TIMBRE_CENTER) / TIMBRE_CENTER;
         return true;
       default:
         return false;

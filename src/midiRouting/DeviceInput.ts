@@ -24,11 +24,12 @@ import {
 } from '../midi/constants';
 import { readPitchBend, type MidiMessage } from '../midi/messages';
 import { CENTS_PER_SEMITONE } from '../midi/pitch';
+import type { Note } from '../synth/Note';
 import type { Synth } from '../synth/Synth';
 import { ChannelBank } from './ChannelBank';
 import type { ControllerInterceptor, InputProfile, PitchReading } from './MidiRouter';
 import { MpeZones } from './MpeZones';
-import { NoteTracker, type ChannelPredicate, type HeldNote } from './NoteTracker';
+import { isAnyChannel, NoteTracker, type ChannelPredicate, type HeldNote } from './NoteTracker';
 import type { SlotBank } from './SlotBank';
 
 export const GENERIC_PROFILE: InputProfile = {
@@ -44,8 +45,6 @@ const CURVE_EXPONENTS = { soft: 0.6, linear: 1, hard: 1.7 };
 const SMOOTHING_SECONDS_PER_PERCENT = 0.001;
 /** The largest range that MPE defines. */
 const MAX_BEND_RANGE = 96;
-
-const isAnyChannel: ChannelPredicate = () => true;
 
 /** Interprets the messages of the connected device; docs/midi.md is its chart. */
 export class DeviceInput {
@@ -64,7 +63,7 @@ export class DeviceInput {
       synth,
       slots,
       isSustained: channelIndex => bank.isSustained(channelIndex),
-      onKeyUp: note => bank.detachFromMemberChannel(note.expressionSource),
+      onKeyUp: note => this.handleKeyUp(note),
     });
   }
 
@@ -78,9 +77,9 @@ export class DeviceInput {
       case NOTE_ON:
         return message[2] > 0
           ? this.pressKey(channelIndex, message[1], message[2])
-          : this.releaseKey(channelIndex, message[1]);
+          : this.notes.releaseKey(channelIndex, message[1]);
       case NOTE_OFF:
-        return this.releaseKey(channelIndex, message[1]);
+        return this.notes.releaseKey(channelIndex, message[1]);
       case CONTROL_CHANGE:
         return this.handleControlChange(channelIndex, message[1], message[2]);
       case PROGRAM_CHANGE:
@@ -92,8 +91,7 @@ export class DeviceInput {
         channel.setPressure(message[1]);
         return this.bank.publishChannel(channelIndex);
       case POLY_PRESSURE:
-        channel.setKeyPressure(message[1], message[2]);
-        return this.bank.publishChannel(channelIndex);
+        return this.setKeyPressure(channelIndex, message[1], message[2]);
     }
   }
 
@@ -168,25 +166,35 @@ export class DeviceInput {
     this.lastNote = this.notes.pressKey(channelIndex, key, curvedVelocity, source);
   }
 
-  private releaseKey(channelIndex: number, key: number): void {
-    this.notes.releaseKey(channelIndex, key);
+  /** Pressure that arrives after its note-off is ignored, because nothing would clear it. */
+  private setKeyPressure(channelIndex: number, key: number, value: number): void {
+    if (this.notes.isKeyDown(channelIndex, key)) {
+      this.bank.channels[channelIndex].setKeyPressure(key, value);
+      this.bank.publishChannel(channelIndex);
+    }
+  }
+
+  private handleKeyUp({ channelIndex, key, expressionSource }: Note): void {
+    this.bank.detachFromMemberChannel(expressionSource);
     if (this.bank.channels[channelIndex].clearKeyPressure(key)) {
       this.bank.publishChannel(channelIndex);
     }
   }
 
   private handleControlChange(channelIndex: number, controller: number, value: number): void {
-    if (this.interceptor?.(controller, value)) {
-      return;
-    }
+    // A consumed controller returns to rest, or its last value would hold or mute notes for good.
+    const isConsumed = this.interceptor?.(controller, value) ?? false;
+    const isPedalDown = !isConsumed && value >= PEDAL_THRESHOLD;
     const channel = this.bank.channels[channelIndex];
-    if (channel.setContinuousController(controller, value)) {
+    if (channel.setContinuousController(controller, isConsumed ? null : value)) {
       this.bank.publishChannel(channelIndex);
     } else if (controller === CC_SUSTAIN) {
-      channel.isSustainDown = value >= PEDAL_THRESHOLD;
+      channel.isSustainDown = isPedalDown;
       this.notes.endUnheldNotes();
     } else if (controller === CC_SOSTENUTO) {
-      this.setSostenuto(channelIndex, value >= PEDAL_THRESHOLD);
+      this.setSostenuto(channelIndex, isPedalDown);
+    } else if (isConsumed) {
+      return;
     } else if (controller === CC_DATA_ENTRY_MSB || controller === CC_DATA_ENTRY_LSB) {
       this.handleDataEntry(channelIndex, controller, value);
     } else if (controller >= CC_ALL_SOUND_OFF) {
@@ -221,11 +229,20 @@ export class DeviceInput {
         : Math.floor(channel.values.bendRange) + cents / CENTS_PER_SEMITONE;
       bank.setBendRange(channelIndex, Math.min(semitones, MAX_BEND_RANGE));
     } else if (isMsb && channel.isRpnSelected(RPN_MPE_CONFIGURATION)) {
-      const zones = bank.zones.configure(channelIndex, value);
-      if (zones !== bank.zones) {
-        this.notes.releaseNotes(isAnyChannel);
-        bank.configure(zones, this.profile.bendRange);
-      }
+      this.configureZone(channelIndex, value);
+    }
+  }
+
+  /** Leaves the notes and bend ranges of the channels that keep their role in another zone. */
+  private configureZone(managerIndex: number, memberCount: number): void {
+    const previousZones = this.bank.zones;
+    const zones = previousZones.configure(managerIndex, memberCount);
+    if (zones !== previousZones) {
+      const isAffected: ChannelPredicate = index =>
+        zones.isControlledBy(index, managerIndex) ||
+        zones.getManagerIndex(index) !== previousZones.getManagerIndex(index);
+      this.notes.releaseNotes(isAffected);
+      this.bank.configure(zones, this.profile.bendRange, isAffected);
     }
   }
 

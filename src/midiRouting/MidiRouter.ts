@@ -1,5 +1,6 @@
 import type { PlayableSound } from '../synth/playableSound';
 import type { SoundSettings } from '../synth/soundSettings';
+import type { Steps } from '../utilities/steps';
 
 export type SensitivityCurve = 'soft' | 'linear' | 'hard';
 
@@ -63,9 +64,13 @@ export interface MidiRouter {
   /** Edits the selected sound, including its held notes. */
   updateSettings(settings: SoundSettings): void;
 
-  /** Prepares every slot, and overrides the selected sound until `unloadSlots`. Null is an empty slot. */
+  /** Overrides the selected sound until `unloadSlots`. Null is an empty slot. */
   loadSlots(slots: readonly (SlotSound | null)[], activeIndex: number): void;
   unloadSlots(): void;
+  /** Builds the buffers and effects of every loaded sound, so that no note or switch has to. */
+  prepareSounds(onProgress?: (fraction: number) => void): Steps;
+  /** Computes the noise that all sounds share, so that no later selection has to. */
+  prepareNoise(): Steps;
   /** Ignores an empty or out-of-range slot. A program change has the same effect. */
   selectSlot(index: number): void;
   /** `listener` runs inside the note path, so it must defer any store write or render. */

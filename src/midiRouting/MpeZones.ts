@@ -16,15 +16,18 @@ export class MpeZones {
     private readonly upperMemberCount: number,
   ) {}
 
-  /** Applies RPN 6, which only channels 1 and 16 accept. The other zone shrinks to make room. */
+  /**
+   * Applies RPN 6, which only channels 1 and 16 accept. The other zone shrinks to make room.
+   * Returns this object when the message has no effect.
+   */
   configure(channelIndex: number, requestedMemberCount: number): MpeZones {
     const memberCount = Math.min(requestedMemberCount, MAX_MEMBER_COUNT);
     const otherLimit =
       memberCount === 0 ? MAX_MEMBER_COUNT : Math.max(0, CHANNEL_COUNT - 2 - memberCount);
-    if (channelIndex === LOWER_MANAGER_INDEX) {
+    if (channelIndex === LOWER_MANAGER_INDEX && (memberCount > 0 || this.lowerMemberCount > 0)) {
       return new MpeZones(memberCount, Math.min(this.upperMemberCount, otherLimit));
     }
-    if (channelIndex === UPPER_MANAGER_INDEX) {
+    if (channelIndex === UPPER_MANAGER_INDEX && (memberCount > 0 || this.upperMemberCount > 0)) {
       return new MpeZones(Math.min(this.lowerMemberCount, otherLimit), memberCount);
     }
     return this;

@@ -7,7 +7,7 @@ import type { SlotBank } from './SlotBank';
 /** A note that a key or a pedal holds. It stays on the part and transpose that it started with. */
 export interface HeldNote {
   readonly note: Note;
-  /** Null when no sound took the note. */
+  /** Null when no sound was selected. */
   readonly part: Part | null;
   isKeyDown: boolean;
   /** The channel whose sostenuto pedal holds the note. */
@@ -15,6 +15,8 @@ export interface HeldNote {
 }
 
 export type ChannelPredicate = (channelIndex: number) => boolean;
+
+export const isAnyChannel: ChannelPredicate = () => true;
 
 export interface NoteTrackerDependencies {
   readonly synth: Synth;
@@ -45,8 +47,10 @@ export class NoteTracker {
     const target = slots.getTarget();
     const transpose = target?.transpose ?? 0;
     const note = { key, transpose, velocity, channelIndex, expressionSource };
-    const part = target !== null && synth.startNote(target.part, note) ? target.part : null;
-    const heldNote = { note, part, isKeyDown: true, sostenutoChannelIndex };
+    if (target !== null) {
+      synth.startNote(target.part, note);
+    }
+    const heldNote = { note, part: target?.part ?? null, isKeyDown: true, sostenutoChannelIndex };
     this.heldNotes.push(heldNote);
     return heldNote;
   }
@@ -104,6 +108,10 @@ export class NoteTracker {
     );
   }
 
+  isKeyDown(channelIndex: number, key: number): boolean {
+    return this.findNote(channelIndex, key)?.isKeyDown ?? false;
+  }
+
   findNewestKeyDown(): HeldNote | undefined {
     return this.heldNotes.filter(({ isKeyDown }) => isKeyDown).pop();
   }
@@ -134,7 +142,9 @@ export class NoteTracker {
     this.heldNotes = this.heldNotes.filter(heldNote => !shouldEnd(heldNote));
     for (const heldNote of endedNotes) {
       this.liftKey(heldNote);
-      heldNote.part?.releaseNote(heldNote.note);
+      if (heldNote.part !== null) {
+        this.dependencies.synth.releaseNote(heldNote.part, heldNote.note);
+      }
     }
   }
 }

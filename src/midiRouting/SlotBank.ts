@@ -133,7 +133,6 @@ export class SlotBank {
     const effects = ensureReverb(sound.engineParams.effects);
     const engineParams = { ...sound.engineParams, effects };
     const part = this.synth.createPart({ ...sound, engineParams }, volume);
-    part.prepareBuffers();
     const reverbIndex = effects.map(({ type }) => type).lastIndexOf('reverb');
     const { cutoffHz } = engineParams.filter;
     const quickControls = { cutoffHz, reverbWet: effects[reverbIndex].wet, volume };

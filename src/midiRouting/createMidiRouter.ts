@@ -53,6 +53,8 @@ export function createMidiRouter(engine: AudioEngine): MidiRouter {
     updateSettings: settings => slots.updateSettings(settings),
     loadSlots: (slotSounds, activeIndex) => slots.loadSlots(slotSounds, activeIndex),
     unloadSlots: () => slots.unloadSlots(),
+    prepareSounds: onProgress => synth.prepareParts(onProgress),
+    prepareNoise: () => synth.environment.buffers.prepareNoise(),
     selectSlot: index => slots.selectSlot(index),
     subscribeToSlotChange: slots.slotChangeListeners.subscribe,
     getQuickControls: () => slots.getQuickControls(),

@@ -3,6 +3,8 @@ import { createAudioThrottle, type AudioThrottle } from '../audio/audioTimer';
 
 /** One update can reach every voice, so faster changes are coalesced. */
 export const UPDATE_INTERVAL_SECONDS = 0.005;
+/** The messages of one packet arrive together, and its last must not wait for the next packet. */
+const UPDATE_BURST_COUNT = 12;
 
 /** The continuous controls of a note, in the synth's units. */
 export interface Expression {
@@ -19,18 +21,28 @@ export interface Expression {
   readonly cutoffOctaves: number;
 }
 
+function areExpressionsEqual(first: Expression, second: Expression): boolean {
+  return (Object.keys(first) as (keyof Expression)[]).every(key => first[key] === second[key]);
+}
+
 /** The expression of a MIDI channel or of one MPE note, which its voices follow. */
 export class ExpressionSource {
   readonly listeners = new Set<(expression: Expression) => void>();
   private readonly notification: AudioThrottle;
 
   constructor(timing: AudioTiming, public expression: Expression) {
-    this.notification = createAudioThrottle(timing, UPDATE_INTERVAL_SECONDS, () =>
-      this.listeners.forEach(listener => listener(this.expression)),
+    this.notification = createAudioThrottle(
+      timing,
+      UPDATE_INTERVAL_SECONDS,
+      () => this.listeners.forEach(listener => listener(this.expression)),
+      UPDATE_BURST_COUNT,
     );
   }
 
   setExpression(expression: Expression): void {
+    if (areExpressionsEqual(expression, this.expression)) {
+      return;
+    }
     this.expression = expression;
     if (this.listeners.size > 0) {
       this.notification.request();

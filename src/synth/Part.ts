@@ -1,4 +1,5 @@
 import { createAudioThrottle, setAudioTimeout, type AudioThrottle } from '../audio/audioTimer';
+import { IncrementalValue, type Steps } from '../utilities/steps';
 import type { EngineParams } from './engineParams';
 import { getSecondsToSilence } from './envelope';
 import { UPDATE_INTERVAL_SECONDS } from './ExpressionSource';
@@ -25,15 +26,15 @@ function getModeFactory({ groove, voiceMode }: EngineParams): (host: NoteModeHos
   return voiceMode === 'mono' ? createMonoMode : createPolyMode;
 }
 
-function* prepareSources(sources: readonly SoundSource[]): Generator<void> {
+function* prepareSources(sources: readonly SoundSource[]): Steps {
   for (const source of sources) {
     yield* source.prepare();
   }
 }
 
 /**
- * One loaded sound, with its held notes. Only a note or a clock tick builds its chain, so every
- * other method may be called while the engine is stopped.
+ * One loaded sound, with its held notes. Only a note, a clock tick or a preparation step builds its
+ * chain, so every other method may be called while the engine is stopped.
  */
 export class Part implements NoteModeHost {
   params: EngineParams;
@@ -46,7 +47,8 @@ export class Part implements NoteModeHost {
   private fadeInSeconds = 0;
   private mode: NoteMode;
   private readonly sources: readonly SoundSource[];
-  private readonly preparation: Generator<void>;
+  private readonly bufferPreparation: Steps;
+  private nextChain: IncrementalValue<SoundChain> | null = null;
   private readonly chainUpdate: AudioThrottle;
 
   constructor(
@@ -59,7 +61,7 @@ export class Part implements NoteModeHost {
     this.sources = engineParams.sources.map(source =>
       createSoundSource(environment, source, sampleZones),
     );
-    this.preparation = prepareSources(this.sources);
+    this.bufferPreparation = prepareSources(this.sources);
     this.mode = getModeFactory(engineParams)(this);
     this.chainUpdate = createAudioThrottle(environment, UPDATE_INTERVAL_SECONDS, () => {
       if (this.chain?.isOpen()) {
@@ -75,6 +77,10 @@ export class Part implements NoteModeHost {
 
   deactivate(): void {
     this.isActive = false;
+  }
+
+  hasNodes(): boolean {
+    return this.chain !== null || this.nextChain !== null;
   }
 
   close(): void {
@@ -124,34 +130,34 @@ export class Part implements NoteModeHost {
     if (!chain?.isConnected) {
       return;
     }
-    if (!chain.isSounding(this.getNow())) {
-      if (fadeSeconds === 0) {
-        chain.disconnect();
+    const now = this.getNow();
+    if (fadeSeconds > 0) {
+      chain.voices.forEach(voice => voice.stop(now));
+      if (chain.hasRenderedSignal(now)) {
+        this.chain = null;
+        chain.fadeOut(fadeSeconds, now);
+        setAudioTimeout(this.environment, getSecondsToSilence(fadeSeconds), () => chain.dispose());
       }
-      return;
-    }
-    this.chain = null;
-    if (fadeSeconds === 0) {
+    } else if (chain.isSounding(now)) {
+      this.chain = null;
       chain.dispose();
     } else {
-      chain.voices.forEach(voice => voice.stop(this.getNow()));
-      chain.fadeOut(fadeSeconds, this.getNow());
-      setAudioTimeout(this.environment, getSecondsToSilence(fadeSeconds), () => chain.dispose());
+      chain.disconnect();
     }
-  }
-
-  /** Computes every buffer now, instead of over the following ticks. */
-  prepareBuffers(): void {
-    Array.from(this.preparation);
   }
 
   /** Does one step of the work that a note would otherwise do. Returns false when none is left. */
   runPreparationStep(): boolean {
-    if (this.chain === null) {
-      this.getChain();
-      return true;
+    if (this.chain !== null) {
+      return !this.bufferPreparation.next().done;
     }
-    return !this.preparation.next().done;
+    const nextChain = this.getNextChain();
+    nextChain.runStep();
+    // A note can come at any time for the active part, and would have to finish the chain.
+    if (nextChain.value !== null || this.isActive) {
+      this.getChain();
+    }
+    return true;
   }
 
   handleTick(now: number): void {
@@ -174,16 +180,26 @@ export class Part implements NoteModeHost {
 
   dispose(): void {
     this.chainUpdate.cancel();
-    this.chain?.dispose();
+    // The engine frees a partly built chain only if it is disposed too.
+    (this.chain ?? this.nextChain?.getValue())?.dispose();
     this.chain = null;
+    this.nextChain = null;
   }
 
   private getNow(): number {
     return this.environment.context.currentTime;
   }
 
+  private getNextChain(): IncrementalValue<SoundChain> {
+    this.nextChain ??= new IncrementalValue(
+      SoundChain.build(this.environment, this.sources, this.params),
+    );
+    return this.nextChain;
+  }
+
   private getChain(): SoundChain {
-    this.chain ??= new SoundChain(this.environment, this.sources, this.params);
+    this.chain ??= this.getNextChain().getValue();
+    this.nextChain = null;
     return this.chain;
   }
 

@@ -1,7 +1,14 @@
 import type { AudioNode, GainNode } from 'react-native-audio-api';
-import { createEffectChain, type EffectChain } from './effects/effectChain';
+import { setAudioTimeout } from '../audio/audioTimer';
+import type { Steps } from '../utilities/steps';
+import { buildEffectChain, type EffectChain } from './effects/effectChain';
 import type { EngineParams } from './engineParams';
-import { getDecayTimeConstant, getSecondsToSilence, setInitialValue } from './envelope';
+import {
+  getDecayTimeConstant,
+  getSecondsToSilence,
+  setInitialValue,
+  STOP_SECONDS,
+} from './envelope';
 import type { ExpressionSource } from './ExpressionSource';
 import type { SoundSource } from './sources/SoundSource';
 import type { SynthEnvironment } from './SynthEnvironment';
@@ -28,16 +35,25 @@ export class SoundChain {
   private buses: VoiceBus[] = [];
   private lfo: SoundLfo | null = null;
   private readonly input: AudioNode;
-  private readonly effects: EffectChain;
   private readonly output: GainNode;
   private gain = 0;
+  private cancelFilterChange: (() => void) | null = null;
 
-  constructor(
+  static *build(
+    environment: SynthEnvironment,
+    sources: readonly SoundSource[],
+    params: EngineParams,
+  ): Steps<SoundChain> {
+    const effects = yield* buildEffectChain(environment, params.effects);
+    return new SoundChain(environment, sources, params, effects);
+  }
+
+  private constructor(
     private readonly environment: SynthEnvironment,
     private readonly sources: readonly SoundSource[],
     private params: EngineParams,
+    private readonly effects: EffectChain,
   ) {
-    this.effects = createEffectChain(environment, params.effects);
     this.input = this.effects.input;
     if (params.sources.some(source => source.type === 'fm')) {
       this.input = new VoiceFilter(environment, DC_BLOCKER, 0).node;
@@ -86,9 +102,13 @@ export class SoundChain {
       if (params.effects !== this.params.effects) {
         this.effects.update(params.effects);
       }
+      if (params.filter.type !== this.params.filter.type) {
+        this.muteForFilterChange(now);
+      }
       this.params = params;
-      this.voices.forEach(voice => voice.setParams(params, now));
-      this.buses.forEach(bus => bus.setFilterSettings(params.filter, now));
+      if (this.cancelFilterChange === null) {
+        this.updateVoices(now);
+      }
     }
     if (params.level * volume !== this.gain) {
       this.gain = params.level * volume;
@@ -134,16 +154,40 @@ export class SoundChain {
   }
 
   isSounding(now: number): boolean {
-    return (
-      this.voices.length > 0 ||
-      (this.tailStartTime !== null && now < this.tailStartTime + this.effects.getTailSeconds())
-    );
+    return this.voices.length > 0 || this.hasTail(now);
+  }
+
+  /** Returns false while the effects hold no signal, although a voice may be about to start. */
+  hasRenderedSignal(now: number): boolean {
+    return this.voices.some(voice => voice.startTime < now) || this.hasTail(now);
   }
 
   dispose(): void {
+    this.cancelFilterChange?.();
     this.removeEndedVoices(Infinity);
     this.disconnect();
     this.effects.dispose();
+  }
+
+  private hasTail(now: number): boolean {
+    return this.tailStartTime !== null && now < this.tailStartTime + this.effects.getTailSeconds();
+  }
+
+  private updateVoices(now: number): void {
+    this.voices.forEach(voice => voice.setParams(this.params, now));
+    this.buses.forEach(bus => bus.setFilterSettings(this.params.filter, now));
+  }
+
+  /** A filter's type changes in one step, which would click, so the voices are muted meanwhile. */
+  private muteForFilterChange(now: number): void {
+    this.buses.forEach(bus => bus.mute(now));
+    this.cancelFilterChange?.();
+    this.cancelFilterChange = setAudioTimeout(this.environment, STOP_SECONDS, () => {
+      const time = this.environment.context.currentTime;
+      this.cancelFilterChange = null;
+      this.updateVoices(time);
+      this.buses.forEach(bus => bus.unmute(time));
+    });
   }
 
   private getBus(source: ExpressionSource): VoiceBus {

@@ -1,73 +1,82 @@
 import type { AudioEngine } from '../audio/AudioEngine';
+import type { Steps } from '../utilities/steps';
+import { STOP_SECONDS } from './envelope';
 import type { Note } from './Note';
+import { NoteRateLimiter } from './NoteRateLimiter';
 import { CROSSFADE_SECONDS, Part } from './Part';
 import type { PlayableSound } from './playableSound';
 import { createSynthEnvironment, type SynthEnvironment } from './SynthEnvironment';
 import { VoiceAllocator } from './voices/VoiceAllocator';
 
-/** A time constant of 2 ms. */
-const SILENCE_FADE_SECONDS = 0.014;
 /** Each ringing chain renders its effects, so quick switching must not accumulate them. */
 const MAX_RINGING_PART_COUNT = 3;
-/** More notes than this between two quanta could overflow the engine's event queues. */
-const MAX_NOTE_COUNT_PER_QUANTUM = 64;
 
 /** Owns the parts, shares 16 voices between them, and does their housekeeping on the audio clock. */
 export class Synth {
   readonly environment: SynthEnvironment;
   private readonly allocator = new VoiceAllocator();
+  private readonly rateLimiter: NoteRateLimiter;
   private readonly unsubscribe: () => void;
   private parts: Part[] = [];
-  private lastNoteTime = -1;
-  private quantumNoteCount = 0;
 
   constructor(private readonly engine: AudioEngine) {
     this.environment = createSynthEnvironment(engine);
+    this.rateLimiter = new NoteRateLimiter(engine.context);
     this.unsubscribe = engine.clock.subscribe(() => this.handleTick());
   }
 
   createPart(sound: PlayableSound, volume: number): Part {
     // Ticks free closed parts, but there are none while the engine is stopped.
-    this.parts = this.parts.filter(part => !part.isClosed || part.chain !== null);
+    this.parts = this.parts.filter(part => !this.isPartFinished(part) || part.hasNodes());
     const part = new Part(this.environment, this.allocator, sound, volume);
     this.parts.push(part);
     return part;
   }
 
-  /** Returns false when the engine cannot take the note. */
-  startNote(part: Part, note: Note): boolean {
-    if (!this.engine.isRunning()) {
-      return false;
+  /** Runs the steps that the clock ticks otherwise run one by one. It ends if the engine stops. */
+  *prepareParts(onProgress?: (fraction: number) => void): Steps {
+    const parts = this.parts.filter(part => !part.isClosed);
+    for (const [index, part] of parts.entries()) {
+      while (this.engine.isRunning() && !part.isClosed && part.runPreparationStep()) {
+        yield;
+      }
+      onProgress?.((index + 1) / parts.length);
     }
-    const now = this.engine.context.currentTime;
-    this.quantumNoteCount = now === this.lastNoteTime ? this.quantumNoteCount + 1 : 1;
-    this.lastNoteTime = now;
-    if (this.quantumNoteCount > MAX_NOTE_COUNT_PER_QUANTUM) {
-      return false;
+  }
+
+  /** Ignores the note while the engine is not running. */
+  startNote(part: Part, note: Note): void {
+    if (this.engine.isRunning()) {
+      this.rateLimiter.startNote(part, note);
     }
-    part.startNote(note);
-    return true;
+  }
+
+  releaseNote(part: Part, note: Note): void {
+    this.rateLimiter.releaseNote(part, note);
   }
 
   /** Stops the voices of the matching notes, and the effect tails too when no other voice remains. */
   stopVoices(isAffected: (note: Note) => boolean): void {
     const now = this.engine.context.currentTime;
+    this.rateLimiter.discardNotes(isAffected);
     for (const part of this.parts) {
       const voices = part.chain?.voices ?? [];
       voices.filter(voice => isAffected(voice.note)).forEach(voice => voice.stop(now));
       if (part.heldNotes.length === 0 && voices.every(voice => voice.isStopped)) {
-        part.silence(SILENCE_FADE_SECONDS);
+        part.silence(STOP_SECONDS);
       }
     }
   }
 
   /** Stops every voice, arpeggio and effect tail without a click. */
   silence(): void {
-    this.parts.forEach(part => part.silence(SILENCE_FADE_SECONDS));
+    this.rateLimiter.discardNotes();
+    this.parts.forEach(part => part.silence(STOP_SECONDS));
   }
 
   /** Takes every part off the output at once, because a stopped engine cannot render a fade. */
   disconnect(): void {
+    this.rateLimiter.discardNotes();
     this.parts.forEach(part => part.silence(0));
   }
 
@@ -83,6 +92,7 @@ export class Synth {
     if (!this.engine.isRunning()) {
       return;
     }
+    this.rateLimiter.startPendingNotes();
     const now = this.engine.context.currentTime;
     this.parts.forEach(part => part.handleTick(now));
     this.allocator.removeEndedVoices(now);
@@ -106,18 +116,23 @@ export class Synth {
       .forEach(part => part.silence(CROSSFADE_SECONDS));
   }
 
+  private isPartFinished(part: Part): boolean {
+    return part.isClosed && !part.chain?.isConnected && !this.rateLimiter.hasPendingNote(part);
+  }
+
   private removeClosedParts(): void {
-    const isFinished = (part: Part): boolean => part.isClosed && !part.chain?.isConnected;
-    const finishedParts = this.parts.filter(isFinished);
-    this.parts = this.parts.filter(part => !isFinished(part));
+    const finishedParts = this.parts.filter(part => this.isPartFinished(part));
+    this.parts = this.parts.filter(part => !finishedParts.includes(part));
     finishedParts.forEach(part => part.dispose());
   }
 
-  /** One step a tick keeps the JavaScript thread free for notes. The active part goes first. */
+  /** One step a tick keeps the JavaScript thread free for notes. A chain delays a note the most. */
   private runPreparationStep(): boolean {
+    const parts = this.parts.filter(part => !part.isClosed);
     return (
-      this.parts.some(part => part.isActive && part.runPreparationStep()) ||
-      this.parts.some(part => !part.isClosed && part.runPreparationStep())
+      parts.some(part => part.isActive && part.runPreparationStep()) ||
+      parts.some(part => part.chain === null && part.runPreparationStep()) ||
+      parts.some(part => part.runPreparationStep())
     );
   }
 }

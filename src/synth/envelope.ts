@@ -2,6 +2,8 @@ import type { AudioParam } from 'react-native-audio-api';
 
 // Every segment is a setTargetAtTime: on the phone's engine, a ramp that follows one jumps.
 
+/** The shortest decay without a click: a time constant of 2 ms. */
+export const STOP_SECONDS = 0.014;
 /** A decay or release time is the time to fall by 60 dB. */
 const TIME_CONSTANTS_PER_DECAY = Math.log(1000);
 /** A decay is treated as silent after it falls by 80 dB. */

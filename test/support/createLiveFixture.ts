@@ -26,6 +26,7 @@ class FakeSlotRouter {
   slots: readonly (SlotSound | null)[] = [];
   activeIndex = 0;
   silenceCount = 0;
+  preparationSteps: Iterable<void> = [];
   quickControls: QuickControls = { cutoffHz: 20000, reverbWet: 0, volume: 1 };
   /** The messages that were not intercepted. */
   readonly synthMessages: (readonly number[])[] = [];
@@ -46,6 +47,10 @@ class FakeSlotRouter {
 
   setControllerInterceptor(interceptor: ControllerInterceptor | null) {
     this.interceptor = interceptor;
+  }
+
+  *prepareSounds() {
+    yield* this.preparationSteps;
   }
 
   loadSlots(slots: readonly (SlotSound | null)[], activeIndex: number) {

@@ -3,6 +3,7 @@ import { PacketDecoder } from '../../../src/midi/PacketDecoder';
 import { createMidiRouter } from '../../../src/midiRouting/createMidiRouter';
 import type { AudioDecoder } from '../../../src/packs/packFile';
 import type { PlayableSound } from '../../../src/synth/playableSound';
+import { runAllSteps } from '../../../src/utilities/steps';
 import { createAudioHarness } from '../../../test/audioEngine/harness';
 import { collectGarbage, type RenderedAudio } from '../../../test/audioEngine/hostContext';
 import type { Performance } from './performance';
@@ -10,8 +11,6 @@ import type { Performance } from './performance';
 export const SAMPLE_RATE = 48000;
 
 const DEFAULT_TAIL_SECONDS = 3;
-/** The synth prepares its buffers on clock ticks, as it does before a player's first note. */
-const PREPARATION_SECONDS = 2;
 const MAX_BLOCK_QUANTA = 375;
 const PACKETS_PER_COLLECTION = 500;
 
@@ -58,7 +57,7 @@ export async function renderPerformance({
       const slots = sounds.map(sound => ({ sound, volume: 1, transpose: 0 }));
       router.loadSlots(slots, 0);
     }
-    harness.render(PREPARATION_SECONDS);
+    runAllSteps(router.prepareSounds());
 
     for (const [index, { timeSeconds, bytes }] of performance.packets.entries()) {
       renderUntil(timeSeconds);

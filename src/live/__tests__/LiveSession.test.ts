@@ -43,6 +43,38 @@ test('loads each slot with its volume and transpose', async () => {
   expect(app.midiRouter.slots[0]).toMatchObject({ volume: 0.4, transpose: 7 });
 });
 
+describe('while the router prepares the slots', () => {
+  async function startOpening() {
+    const setup = await app.createSetup(['A']);
+    // Each step lasts longer than a slice.
+    app.midiRouter.preparationSteps = (function* () {
+      for (let index = 0; index < 20; index++) {
+        yield jest.setSystemTime(Date.now() + 10);
+      }
+    })();
+    void app.liveSession.open(setup);
+    await jest.advanceTimersByTimeAsync(1);
+  }
+
+  test('stays loading until the last step', async () => {
+    await startOpening();
+    expect([getState().status, app.midiRouter.slots.length]).toEqual(['loading', 1]);
+
+    await settleTasks();
+
+    expect(getState().status).toBe('ready');
+  });
+
+  test('stays closed after an exit', async () => {
+    await startOpening();
+
+    app.liveSession.close();
+    await settleTasks();
+
+    expect([getState().status, app.midiRouter.slots.length]).toEqual(['closed', 0]);
+  });
+});
+
 test('disables a slot whose sound is unavailable', async () => {
   const setup = await app.createSetup(['A', 'B']);
   await app.createPreset('B', 'not-in-catalog');

@@ -8,6 +8,7 @@ import {
 } from '../../../test/support/synthHarness';
 import {
   BEND_CENTER,
+  CC_ALL_NOTES_OFF,
   CC_BREATH,
   CC_DATA_ENTRY_LSB,
   CC_DATA_ENTRY_MSB,
@@ -17,13 +18,20 @@ import {
   CC_RESET_ALL_CONTROLLERS,
   CC_RPN_LSB,
   CC_RPN_MSB,
+  CC_SOSTENUTO,
+  CC_SUSTAIN,
   CC_TIMBRE,
   CC_VOLUME,
   CHANNEL_PRESSURE,
   MAX_BEND,
   POLY_PRESSURE,
 } from '../../midi/constants';
-import { createControlChange, createNoteOn, createPitchBend } from '../../midi/messages';
+import {
+  createControlChange,
+  createNoteOff,
+  createNoteOn,
+  createPitchBend,
+} from '../../midi/messages';
 
 const createHarness = createHarnessFactory();
 
@@ -142,6 +150,28 @@ describe('level', () => {
     expect(getLargestStep(audio.left)).toBeLessThan(1.1 * getLargestStep(before.left));
   });
 
+  test('follows the last value of a packet without waiting for a clock tick', async () => {
+    const harness = await createHarness();
+    harness.send(createControlChange(CC_BREATH, 0), createNoteOn(96, 127));
+    harness.render(0.1);
+
+    harness.send(...[5, 40, 127].map(value => createControlChange(CC_BREATH, value)));
+
+    expect(measureLevel(harness.renderQuanta(3))).toBeGreaterThan(0.55);
+  });
+
+  const keyPressure = [POLY_PRESSURE, 60, 127];
+  test.each([
+    ['CC123 has released its key', [keyPressure, createControlChange(CC_ALL_NOTES_OFF, 0)]],
+    ['it arrives after its note-off', [createNoteOff(60), keyPressure]],
+  ])('keeps no key pressure when %s', async (_, messages) => {
+    const harness = await createHarness();
+
+    harness.send(createNoteOn(60, 127), ...messages, createNoteOn(69, 127));
+
+    expect(measureLevel(harness.renderSettled())).toBeCloseTo(1, 2);
+  });
+
   test('a note starts at the level that was set before it', async () => {
     const harness = await createHarness();
 
@@ -186,11 +216,33 @@ describe('the modulation wheel', () => {
   });
 });
 
-test('a controller that the interceptor consumes does not reach the synth', async () => {
-  const harness = await createHarness();
-  harness.router.setControllerInterceptor(controller => controller === CC_VOLUME);
+describe('a controller that the interceptor consumes', () => {
+  test('does not reach the synth', async () => {
+    const harness = await createHarness();
+    harness.router.setControllerInterceptor(controller => controller === CC_VOLUME);
 
-  harness.send(createControlChange(CC_VOLUME, 0), createNoteOn(69, 127));
+    harness.send(createControlChange(CC_VOLUME, 0), createNoteOn(69, 127));
 
-  expect(measureLevel(harness.renderSettled())).toBeCloseTo(1, 2);
+    expect(measureLevel(harness.renderSettled())).toBeCloseTo(1, 2);
+  });
+
+  test.each([CC_BREATH, CC_VOLUME, CC_EXPRESSION])('CC%i stops muting notes', async controller => {
+    const harness = await createHarness();
+    harness.send(createControlChange(controller, 0));
+    harness.router.setControllerInterceptor(() => true);
+
+    harness.send(createControlChange(controller, 1), createNoteOn(69, 127));
+
+    expect(measureLevel(harness.renderSettled())).toBeCloseTo(1, 2);
+  });
+
+  test.each([CC_SUSTAIN, CC_SOSTENUTO])('CC%i stops holding notes', async pedal => {
+    const harness = await createHarness();
+    harness.send(createNoteOn(69, 127), createControlChange(pedal, 127), createNoteOff(69));
+    harness.router.setControllerInterceptor(() => true);
+
+    harness.send(createControlChange(pedal, 0));
+
+    expect(isSilent(harness.renderSettled())).toBe(true);
+  });
 });

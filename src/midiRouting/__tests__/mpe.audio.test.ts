@@ -125,6 +125,16 @@ test('channel 16 manages an upper zone', async () => {
   expect(findSoundingNotes(harness.renderSettled())).toEqual([60]);
 });
 
+test.each([0, 3])("an upper zone of %i keeps the lower zone's notes and range", async count => {
+  const harness = await createMpeHarness();
+  harness.send(...createRpnMessages(RPN_BEND_RANGE, 24, 1));
+
+  harness.send(...createRpnMessages(RPN_MPE_CONFIGURATION, count, 15));
+  harness.send(createPitchBend(QUARTER_DOWN, 1));
+
+  expect(findSoundingNotes(harness.renderSettled())).toEqual([66, 79]);
+});
+
 test('a zone of no members turns MPE off', async () => {
   const harness = await createMpeHarness();
 

@@ -1,4 +1,10 @@
-import { concatenateAudio, getPeak, getRms, sliceAudio } from '../../../test/audioEngine/analysis';
+import {
+  concatenateAudio,
+  getLargestStep,
+  getPeak,
+  getRms,
+  sliceAudio,
+} from '../../../test/audioEngine/analysis';
 import {
   buildSound,
   createHarnessFactory,
@@ -40,6 +46,35 @@ describe('the filter', () => {
     const passBand = measureLevel(sliceAudio(await renderNote({ filter }, 21), 0.5));
 
     expect(atCutoff / passBand).toBeCloseTo(12, 0);
+  });
+
+  describe('when its type is edited under a held note', () => {
+    const highpass = { type: 'highpass', cutoffHz: 220, resonance: 0 };
+
+    async function renderEdit() {
+      const harness = await createHarness({ filter: { cutoffHz: 220 } });
+      harness.send(createNoteOn(45, 127));
+      const before = harness.render(0.3);
+      harness.router.updateSettings(buildSound({ filter: highpass }).engineParams);
+      return { before, after: harness.render(0.4) };
+    }
+
+    test('does not click', async () => {
+      const { before, after } = await renderEdit();
+
+      expect(getLargestStep(concatenateAudio([before, after]).left)).toBeLessThan(
+        1.5 * getLargestStep(before.left),
+      );
+    });
+
+    test('takes the new response', async () => {
+      const { after } = await renderEdit();
+
+      expect(measureLevel(sliceAudio(after, 0.1))).toBeCloseTo(
+        getFilterMagnitude(highpass, 110),
+        2,
+      );
+    });
   });
 
   describe.each([44100, 48000])('at %i Hz', sampleRate => {

@@ -1,13 +1,21 @@
 import { sliceAudio } from '../../../test/audioEngine/analysis';
 import {
+  buildSlot,
   buildSound,
   createHarnessFactory,
   findSoundingNotes,
+  isSilent,
   measureLevel,
   measurePitch,
 } from '../../../test/support/synthHarness';
-import { CC_SUSTAIN } from '../../midi/constants';
-import { createControlChange, createNoteOff, createNoteOn } from '../../midi/messages';
+import { BEND_CENTER, CC_SUSTAIN, MAX_BEND } from '../../midi/constants';
+import {
+  createControlChange,
+  createNoteOff,
+  createNoteOn,
+  createPitchBend,
+} from '../../midi/messages';
+import { GENERIC_PROFILE } from '../../midiRouting/DeviceInput';
 
 const createHarness = createHarnessFactory();
 
@@ -30,6 +38,26 @@ describe('mono legato', () => {
     harness.send(createNoteOff(67));
 
     expect(findSoundingNotes(harness.renderSettled())).toEqual([60]);
+  });
+
+  test('keeps its pitch when a slide hands its bend over to the next note', async () => {
+    const harness = await createHarness(MONO);
+    harness.router.setInputProfile({ ...GENERIC_PROFILE, smoothing: 100 });
+    harness.send(createPitchBend(MAX_BEND), createNoteOn(79, 127));
+    harness.render(0.1);
+
+    harness.send(createPitchBend(BEND_CENTER), createNoteOn(81, 127), createNoteOff(79));
+
+    expect(measurePitch(harness.render(0.05))).toBeCloseTo(81, 1);
+  });
+
+  test('sounds after a note that is transposed above the audible range', async () => {
+    const harness = await createHarness();
+    harness.router.loadSlots([buildSlot(MONO, { transpose: 24 })], 0);
+
+    harness.send(createNoteOn(120, 127), createNoteOn(45, 127));
+
+    expect(findSoundingNotes(harness.renderSettled())).toEqual([69]);
   });
 
   test('does not restart the envelope on an overlapping note', async () => {
@@ -194,6 +222,17 @@ describe('the arpeggiator', () => {
     harness.send(createNoteOff(72));
 
     expect(measureLevel(harness.render(1))).toBeLessThan(0.01);
+  });
+
+  test('ends a long step when the last key is released', async () => {
+    const harness = await createHarness({ groove: { arpeggiatorMode: 'up', rate: '1/4' } });
+    harness.router.setTempo(20, null);
+    harness.send(createNoteOn(72, 127));
+    harness.render(0.1);
+
+    harness.send(createNoteOff(72));
+
+    expect(isSilent(harness.renderSettled())).toBe(true);
   });
 
   test('goes on while the sustain pedal holds its notes', async () => {

@@ -114,10 +114,7 @@ export function createDrumSource(
   );
 
   return {
-    *prepare() {
-      yield* buffers.prepareNoise('white');
-      yield* buffers.prepareNoise('metal');
-    },
+    prepare: () => buffers.prepareNoise(['white', 'metal']),
 
     render(graph, { note }, destination) {
       const { semitones = 0, decayScale = 1, pan = 0, ...drumKey } = getDrumKey(note.key);

@@ -2,6 +2,7 @@ import type { AudioNode } from 'react-native-audio-api';
 import type { AudioTiming } from '../../audio/AudioEngine';
 import { createAudioThrottle, setAudioTimeout } from '../../audio/audioTimer';
 import type { SmoothedParam } from '../../audio/SmoothedParam';
+import { runAllSteps, type Steps } from '../../utilities/steps';
 import type { Effect } from '../soundSettings';
 import { FADE_SECONDS, FADE_TIME_CONSTANT_SECONDS } from './EffectProcessor';
 import {
@@ -12,8 +13,6 @@ import {
 } from './effectStage';
 import { NodeGroup } from './NodeGroup';
 
-const CLEAR_TIME_CONSTANT_SECONDS = 0.002;
-
 /** Effects in series. The chain renders only while `output` is connected to a rendering node. */
 export interface EffectChain {
   readonly input: AudioNode;
@@ -22,8 +21,6 @@ export interface EffectChain {
   update(effects: readonly Effect[]): void;
   /** Returns the time from the end of the input until the output has fallen by 80 dB. */
   getTailSeconds(): number;
-  /** Silences every tail within 20 ms, by crossfading to new nodes. */
-  clearTails(): void;
   dispose(): void;
 }
 
@@ -38,10 +35,11 @@ function getTotalTailSeconds(effects: readonly Effect[]): number {
   return effects.reduce((sum, effect) => sum + getEffectTailSeconds(effect), 0);
 }
 
-export function createEffectChain(
+/** Builds one effect a step. */
+export function* buildEffectChain(
   timing: AudioTiming,
   initialEffects: readonly Effect[],
-): EffectChain {
+): Steps<EffectChain> {
   const chainNodes = new NodeGroup(timing);
   const input = chainNodes.createGain();
   const output = chainNodes.createGain();
@@ -51,10 +49,10 @@ export function createEffectChain(
   chainNodes.startSource(silence).connect(input);
 
   let effects = initialEffects;
-  let series = createSeries(false);
+  let series = yield* buildSeries(false);
   const fadingSeries = new Set<EffectSeries>();
 
-  function createSeries(isFadingIn: boolean): EffectSeries {
+  function* buildSeries(isFadingIn: boolean): Steps<EffectSeries> {
     const nodes = new NodeGroup(timing);
     const stages: EffectStage[] = [];
     let lastNode: AudioNode = input;
@@ -62,6 +60,7 @@ export function createEffectChain(
       const stage = createEffectStage(nodes, lastNode, effect, isFadingIn);
       stages.push(stage);
       lastNode = stage.output;
+      yield;
     }
     const fader = createFader(nodes, 1, isFadingIn);
     nodes.connectInput(lastNode, fader.node);
@@ -69,10 +68,10 @@ export function createEffectChain(
     return { nodes, stages, level: fader.level };
   }
 
-  function replaceSeries(timeConstantSeconds: number): void {
+  function replaceSeries(): void {
     const previousSeries = series;
-    series = createSeries(true);
-    previousSeries.level.setTarget(0, timeConstantSeconds);
+    series = runAllSteps(buildSeries(true));
+    previousSeries.level.setTarget(0, FADE_TIME_CONSTANT_SECONDS);
     fadingSeries.add(previousSeries);
     const cancelDisposal = setAudioTimeout(timing, FADE_SECONDS, () => {
       fadingSeries.delete(previousSeries);
@@ -95,7 +94,7 @@ export function createEffectChain(
   // At most two series render at once, however fast the order changes.
   const rebuild = createAudioThrottle(timing, FADE_SECONDS, () => {
     if (!updateStages()) {
-      replaceSeries(FADE_TIME_CONSTANT_SECONDS);
+      replaceSeries();
     }
   });
 
@@ -109,9 +108,6 @@ export function createEffectChain(
       }
     },
     getTailSeconds: () => getTotalTailSeconds(effects),
-    clearTails() {
-      replaceSeries(CLEAR_TIME_CONSTANT_SECONDS);
-    },
     dispose() {
       rebuild.cancel();
       [series, ...fadingSeries].forEach(({ nodes }) => nodes.dispose());

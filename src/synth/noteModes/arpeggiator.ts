@@ -70,7 +70,7 @@ export function createArpeggiator(host: NoteModeHost): NoteMode {
   }
 
   function releaseVoices(now: number): void {
-    recentVoices.filter(voice => voice.startTime > now).forEach(voice => voice.stop(now));
+    recentVoices.forEach(voice => (voice.startTime > now ? voice.stop(now) : voice.release(now)));
     recentVoices = [];
     lastStep = null;
   }
@@ -91,7 +91,7 @@ export function createArpeggiator(host: NoteModeHost): NoteMode {
     releaseVoices,
 
     handleTick(now) {
-      recentVoices = recentVoices.filter(voice => voice.startTime > now);
+      recentVoices = recentVoices.filter(voice => voice.endTime > now);
       while (lastStep !== null) {
         const step = getNextStep(lastStep);
         const time = getStepTime(step);

@@ -1,3 +1,4 @@
+import { MAX_DATA_VALUE } from '../../midi/constants';
 import { getSampleSetId } from '../engineParams';
 import { getNotePitch, type Note } from '../Note';
 import type { Voice } from '../voices/Voice';
@@ -15,6 +16,8 @@ export function createMonoMode(host: NoteModeHost): NoteMode {
     const stretchSemitones = Math.abs(getNotePitch(note) - heldVoice.startPitch);
     return (
       heldVoice.endTime === Infinity &&
+      // A voice that a transpose started above the audible range has no sources.
+      heldVoice.startPitch <= MAX_DATA_VALUE &&
       heldVoice.note.expressionSource === note.expressionSource &&
       (stretchSemitones <= MAX_SAMPLE_STRETCH_SEMITONES || getSampleSetId(host.params) === null)
     );

@@ -1,7 +1,8 @@
 import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
+import { IncrementalValue, type Steps } from '../../utilities/steps';
 import { createLfoTable, type LfoShape } from '../lfoTables';
 import type { WaveSpectrum } from '../waveSpectrum';
-import { generateNoise, type NoiseKind } from './noise';
+import { generateNoise, NOISE_KINDS, type NoiseKind } from './noise';
 import { Waveform } from './Waveform';
 
 const SINE_LENGTH = 256;
@@ -10,8 +11,7 @@ const SINE_LENGTH = 256;
 export class SharedBuffers {
   private readonly waveforms = new Map<string, Waveform>();
   private readonly lfoBuffers = new Map<LfoShape, AudioBuffer>();
-  private readonly noiseBuffers = new Map<NoiseKind, AudioBuffer>();
-  private readonly noiseGenerators = new Map<NoiseKind, ReturnType<typeof generateNoise>>();
+  private readonly noiseBuffers = new Map<NoiseKind, IncrementalValue<AudioBuffer>>();
   private cosineBuffer: AudioBuffer | null = null;
 
   constructor(private readonly context: AudioContext) {}
@@ -49,30 +49,26 @@ export class SharedBuffers {
   }
 
   getNoise(kind: NoiseKind): AudioBuffer {
-    let buffer = this.noiseBuffers.get(kind) ?? null;
-    while (buffer === null) {
-      buffer = this.advanceNoise(kind);
-    }
-    return buffer;
+    return this.getNoiseValue(kind).getValue();
   }
 
-  *prepareNoise(kind: NoiseKind): Generator<void> {
-    while (!this.noiseBuffers.has(kind)) {
-      this.advanceNoise(kind);
-      yield;
+  *prepareNoise(kinds: readonly NoiseKind[] = NOISE_KINDS): Steps {
+    for (const kind of kinds) {
+      const noise = this.getNoiseValue(kind);
+      while (noise.value === null) {
+        noise.runStep();
+        yield;
+      }
     }
   }
 
-  /** Runs one step of the computation, and returns the buffer after the last. */
-  private advanceNoise(kind: NoiseKind): AudioBuffer | null {
-    const generator = this.noiseGenerators.get(kind) ?? generateNoise(kind);
-    this.noiseGenerators.set(kind, generator);
-    const step = generator.next();
-    if (!step.done) {
-      return null;
-    }
-    const buffer = this.createBuffer([step.value]);
-    this.noiseBuffers.set(kind, buffer);
-    return buffer;
+  private getNoiseValue(kind: NoiseKind): IncrementalValue<AudioBuffer> {
+    const noise = this.noiseBuffers.get(kind) ?? new IncrementalValue(this.buildNoise(kind));
+    this.noiseBuffers.set(kind, noise);
+    return noise;
+  }
+
+  private *buildNoise(kind: NoiseKind): Steps<AudioBuffer> {
+    return this.createBuffer([yield* generateNoise(kind)]);
   }
 }

@@ -1,8 +1,12 @@
+import type { Steps } from '../../utilities/steps';
 import type { SourceOfType } from '../engineParams';
 import { createRandomGenerator } from '../random';
 
 /** `metal` is the inharmonic cluster of the drum kits' cymbals. */
 export type NoiseKind = SourceOfType<'noise'>['color'] | 'metal';
+
+/** The most used first. */
+export const NOISE_KINDS: readonly NoiseKind[] = ['white', 'metal', 'pink', 'brown'];
 
 const NOISE_SEED = 0x1badb002;
 const NOISE_LENGTH = 96000;
@@ -11,7 +15,7 @@ const METAL_LENGTH = 24000;
 const NOISE_RMS = 0.5;
 /** Filters run over the end of the loop first, so that their state is continuous at the seam. */
 const WARM_UP_LENGTH = 2048;
-const FRAMES_PER_STEP = 16000;
+const FRAMES_PER_STEP = 8000;
 /** Three pairs of square waves, each multiplied together, as whole cycles in the loop. */
 const METAL_CYCLE_COUNTS = [
   [103, 1289],
@@ -64,7 +68,7 @@ function getMetalSample(index: number): number {
   return sum;
 }
 
-function* forEachFrame(length: number, visit: (index: number) => void): Generator<void> {
+function* forEachFrame(length: number, visit: (index: number) => void): Steps {
   for (let startIndex = 0; startIndex < length; startIndex += FRAMES_PER_STEP) {
     const endIndex = Math.min(length, startIndex + FRAMES_PER_STEP);
     for (let index = startIndex; index < endIndex; index++) {
@@ -75,7 +79,7 @@ function* forEachFrame(length: number, visit: (index: number) => void): Generato
 }
 
 /** Computes a seamless loop without DC offset, in steps that each hold the thread briefly. */
-export function* generateNoise(kind: NoiseKind): Generator<void, Float32Array<ArrayBuffer>> {
+export function* generateNoise(kind: NoiseKind): Steps<Float32Array<ArrayBuffer>> {
   const samples = new Float32Array(kind === 'metal' ? METAL_LENGTH : NOISE_LENGTH);
   const getRandom = createRandomGenerator(NOISE_SEED);
   yield* forEachFrame(samples.length, index => {

@@ -7,7 +7,7 @@ export function createNoiseSource(
   { color }: SourceOfType<'noise'>,
 ): SoundSource {
   return {
-    prepare: () => buffers.prepareNoise(color),
+    prepare: () => buffers.prepareNoise([color]),
 
     render(graph, _request, destination) {
       graph.addNoise(color, destination);

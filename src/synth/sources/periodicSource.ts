@@ -100,6 +100,10 @@ export function createPeriodicSource(
           }
         }
       }
+      // An oscillator plays a sine only at the top of the keyboard.
+      if (waveform.harmonicCount > 1) {
+        waveform.getPeriodicWave();
+      }
     },
 
     render(graph, { pitch, pitchRangeSemitones }, destination) {

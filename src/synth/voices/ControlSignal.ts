@@ -25,6 +25,11 @@ export class ControlSignal {
     }
   }
 
+  /** Changes the speed of a move that is under way. */
+  setTimeConstant(timeConstant: number, time: number): void {
+    this.node?.offset.setTargetAtTime(this.value, time, timeConstant);
+  }
+
   addModulator(modulator: AudioNode): void {
     modulator.connect(this.getNode().offset);
     this.modulators.push(modulator);

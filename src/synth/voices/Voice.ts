@@ -10,6 +10,7 @@ import {
   scheduleDecay,
   scheduleEnvelope,
   setInitialValue,
+  STOP_SECONDS,
 } from '../envelope';
 import { getNotePitch, type Note } from '../Note';
 import { getPanCompensation } from '../pan';
@@ -22,8 +23,6 @@ import { VoiceGraph } from './VoiceGraph';
 
 /** The peak of one sine voice at full velocity. Six of them stay below the limiter's knee. */
 export const VOICE_LEVEL = 0.11;
-/** A time constant of 2 ms. */
-const STOP_SECONDS = 0.014;
 /** A note that ends in the packet that started it is still heard. */
 const MIN_GATE_SECONDS = 0.01;
 /** Cancelling at the time of a parameter's first event would restore its default value. */
@@ -68,6 +67,7 @@ export class Voice {
   isStopped = false;
   /** The latest time that the engine can have given to the first event of any parameter. */
   readonly startTime: number;
+  private releaseTime = Infinity;
   private readonly attackEndTime: number;
   private readonly graph: VoiceGraph;
   private readonly amplifier: GainNode;
@@ -131,6 +131,7 @@ export class Voice {
     for (const { param, cents } of this.graph.pitchTargets) {
       param.setTargetAtTime(cents + intervalCents, time, timeConstant);
     }
+    this.bus.glideToBend(time, timeConstant);
     this.filter?.setTracking(this.getTrackingOctaves(), time, timeConstant);
   }
 
@@ -148,12 +149,14 @@ export class Voice {
     }
   }
 
+  /** An earlier `requestedTime` replaces a release that is already scheduled. */
   release(requestedTime: number): void {
-    if (this.isReleased || this.oneShot !== null) {
+    const time = Math.max(requestedTime, this.startTime + MIN_GATE_SECONDS);
+    if (this.isStopped || this.oneShot !== null || time >= this.releaseTime) {
       return;
     }
     this.isReleased = true;
-    const time = Math.max(requestedTime, this.startTime + MIN_GATE_SECONDS);
+    this.releaseTime = time;
     const { envelope, modulation } = this.params;
     // Releasing a key must not make a decaying note last longer.
     const isDecaying = envelope.sustainLevel === 0 && time >= this.attackEndTime;

@@ -1,6 +1,6 @@
 import type { AudioNode, GainNode } from 'react-native-audio-api';
 import type { EngineParams, Modulation } from '../engineParams';
-import { setInitialValue } from '../envelope';
+import { scheduleDecay, setInitialValue, STOP_SECONDS } from '../envelope';
 import type { Expression, ExpressionSource } from '../ExpressionSource';
 import { getResonanceCompensation, type FilterSettings } from '../filterResponse';
 import type { SynthEnvironment } from '../SynthEnvironment';
@@ -41,6 +41,7 @@ export class VoiceBus {
   private gain: number;
   private vibrato: { lfo: Lfo; depth: GainNode } | null = null;
   private hasChanged = false;
+  private isMuted = false;
 
   constructor(
     private readonly environment: SynthEnvironment,
@@ -97,6 +98,26 @@ export class VoiceBus {
     }
   }
 
+  mute(time: number): void {
+    this.hasChanged = true;
+    this.isMuted = true;
+    this.gain = 0;
+    scheduleDecay(this.output.gain, 0, STOP_SECONDS, time);
+  }
+
+  unmute(time: number): void {
+    this.isMuted = false;
+    this.updateGain(time);
+  }
+
+  /** Moves to the current bend in step with a glide, so that the two never overshoot together. */
+  glideToBend(time: number, timeConstant: number): void {
+    if (this.source.expression !== this.expression) {
+      this.setExpression(this.source.expression);
+    }
+    this.pitchSignal.setTimeConstant(timeConstant, time);
+  }
+
   dispose(): void {
     this.source.listeners.delete(this.setExpression);
     this.output.disconnect();
@@ -130,7 +151,7 @@ export class VoiceBus {
   }
 
   private updateGain(time: number): void {
-    const gain = this.computeGain();
+    const gain = this.isMuted ? 0 : this.computeGain();
     if (gain !== this.gain) {
       this.gain = gain;
       this.output.gain.setTargetAtTime(gain, time, CONTROLLER_TIME_CONSTANT_SECONDS);

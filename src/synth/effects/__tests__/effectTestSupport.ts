@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import { createAudioHarness, type AudioHarness } from '../../../../test/audioEngine/harness';
 import { playImpulse, playSine } from '../../../../test/audioEngine/testSignals';
+import { runAllSteps } from '../../../utilities/steps';
 import { effectSchema } from '../../soundSettings';
-import { createEffectChain } from '../effectChain';
+import { buildEffectChain } from '../effectChain';
 
 export type EffectInput = z.input<typeof effectSchema>;
 
@@ -16,7 +17,7 @@ export async function createTestChain(effects: EffectInput[], sampleRate?: numbe
   harness = await createAudioHarness({ sampleRate });
   const { engine, render } = harness;
   const parseEffects = (inputs: EffectInput[]) => inputs.map(input => effectSchema.parse(input));
-  const chain = createEffectChain(engine, parseEffects(effects));
+  const chain = runAllSteps(buildEffectChain(engine, parseEffects(effects)));
   chain.output.connect(engine.context.destination);
   return {
     chain,
