@@ -3,6 +3,7 @@ import { formatNoteName } from '../../src/midi/noteNames';
 import { DEFAULT_A4_HZ } from '../../src/midi/pitch';
 import { PitchDetector } from '../../src/tuner/PitchDetector';
 import { createReading } from '../../src/tuner/tunerReading';
+import { selectLastNote } from './lastNote';
 
 const FORMAT_PCM = 1;
 const FORMAT_FLOAT = 3;
@@ -71,17 +72,23 @@ function decodeMono(bytes: Uint8Array): { samples: Float32Array; sampleRate: num
   return { samples, sampleRate };
 }
 
+function detectReadings(samples: Float32Array, sampleRate: number): (number | null)[] {
+  const readings: (number | null)[] = [];
+  const detector = new PitchDetector(sampleRate, frequencyHz => readings.push(frequencyHz));
+  // Leading silence makes the last frame end with the file, so that a short file is used in full.
+  const { frameLength } = detector;
+  detector.processSamples(new Float32Array(frameLength - (samples.length % frameLength)));
+  detector.processSamples(samples);
+  return readings;
+}
+
 /** Returns the last note that the tuner shows for a WAV file, or nulls when it shows none. */
 export function detectWavPitch(bytes: Uint8Array): WavPitch {
   const { samples, sampleRate } = decodeMono(bytes);
-  let lastFrequencyHz: number | null = null;
-  const detector = new PitchDetector(sampleRate, frequencyHz => {
-    lastFrequencyHz = frequencyHz ?? lastFrequencyHz;
-  });
-  detector.processSamples(samples);
-  if (lastFrequencyHz === null) {
+  const lastHz = selectLastNote(detectReadings(samples, sampleRate));
+  if (lastHz === null) {
     return { frequencyHz: null, note: null, cents: null };
   }
-  const { frequencyHz, note, cents } = createReading(lastFrequencyHz, DEFAULT_A4_HZ);
+  const { frequencyHz, note, cents } = createReading(lastHz, DEFAULT_A4_HZ);
   return { frequencyHz, note: formatNoteName(note), cents };
 }

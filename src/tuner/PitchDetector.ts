@@ -1,5 +1,5 @@
 import { Decimator } from './Decimator';
-import { estimateFundamental } from './harmonicSeries';
+import { estimatePitch } from './pitchEstimate';
 import { PitchSmoother } from './PitchSmoother';
 import { SpectrumAnalyzer, type Spectrum } from './SpectrumAnalyzer';
 
@@ -33,6 +33,8 @@ function measureMeanSquare(samples: Float32Array): number {
 
 /** Follows the pitch of a mono stream, from B0 to C8. */
 export class PitchDetector {
+  /** The number of samples between two readings. */
+  readonly frameLength: number;
   private readonly decimator: Decimator;
   private readonly lowBand: SpectrumAnalyzer;
   private readonly highBand: SpectrumAnalyzer;
@@ -54,20 +56,19 @@ export class PitchDetector {
     this.decimator = new Decimator(factor);
     this.lowBand = new SpectrumAnalyzer({ ...LOW_BAND, sampleRate: sampleRate / factor });
     this.highBand = new SpectrumAnalyzer({ ...HIGH_BAND, sampleRate });
-    this.frame = new Float32Array(
-      factor * Math.round((FRAME_INTERVAL_SECONDS * sampleRate) / factor),
-    );
+    this.frameLength = factor * Math.round((FRAME_INTERVAL_SECONDS * sampleRate) / factor);
+    this.frame = new Float32Array(this.frameLength);
   }
 
   /** Takes a block of any length, and calls `onFrame` once for each frame that it completes. */
   processSamples(samples: Float32Array): void {
     let offset = 0;
     while (offset < samples.length) {
-      const part = samples.subarray(offset, offset + this.frame.length - this.bufferedSampleCount);
+      const part = samples.subarray(offset, offset + this.frameLength - this.bufferedSampleCount);
       this.frame.set(part, this.bufferedSampleCount);
       this.bufferedSampleCount += part.length;
       offset += part.length;
-      if (this.bufferedSampleCount === this.frame.length) {
+      if (this.bufferedSampleCount === this.frameLength) {
         this.bufferedSampleCount = 0;
         this.analyzeFrame();
       }
@@ -79,9 +80,9 @@ export class PitchDetector {
     this.highBand.appendSamples(this.frame);
     const meanSquare = measureMeanSquare(this.frame);
     if (meanSquare >= MINIMUM_MEAN_SQUARE) {
-      this.smoother.addEstimate(estimateFundamental(this.analyzeBands(meanSquare)));
+      this.smoother.addEstimate(estimatePitch(this.analyzeBands(meanSquare)));
     } else {
-      this.smoother.reset();
+      this.smoother.addSilence();
     }
     this.onFrame(this.smoother.getFrequency());
   }

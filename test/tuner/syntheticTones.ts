@@ -78,6 +78,11 @@ export function synthesizeTone({
   return noiseRms > 0 ? samples.map(sample => sample + noiseRms * sampleGaussian(random)) : samples;
 }
 
+/** Sums signals of equal length. */
+export function mixSamples(...signals: Float32Array[]): Float32Array {
+  return signals.reduce((mix, signal) => mix.map((sample, index) => sample + signal[index]));
+}
+
 /** Returns the detector's reading after each frame of `samples`. */
 export function detectFrames(samples: Float32Array, sampleRate = 48000): (number | null)[] {
   const readings: (number | null)[] = [];

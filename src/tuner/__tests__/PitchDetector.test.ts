@@ -6,6 +6,7 @@ import {
   FALLING_AMPLITUDES,
   getErrorCents,
   getNoteFrequency,
+  mixSamples,
   sampleGaussian,
   synthesizeTone,
   type ToneOptions,
@@ -41,6 +42,28 @@ describe('accuracy from B0 to C8', () => {
     ['the first partial of a stiff string', { inharmonicity: 1e-3 }, 1],
   ])('reads %s', (_, options, toleranceCents) => {
     expect(measureLargestError(options)).toBeLessThan(toleranceCents);
+  });
+});
+
+describe('difficult timbres', () => {
+  test('reads a bass note whose harmonics lie in separate groups', () => {
+    const orders = [3, 4, 5, 12, 13, 14, 15, 23, 24, 26, 27, 28];
+    const amplitudes = Array.from({ length: 28 }, (_, index) => Number(orders.includes(index + 1)));
+
+    expect(detectFrequency(synthesizeTone({ frequencyHz: 55, amplitudes }))).toBeCloseTo(55, 1);
+  });
+
+  test('ignores faint partials halfway between the harmonics of a reed', () => {
+    const amplitudes = [0, 0.07, 0.03, 1, 0.16, 0.07, 0, 0.09, 0.02, 0.04];
+
+    expect(detectFrequency(synthesizeTone({ frequencyHz: 104, amplitudes }))).toBeCloseTo(208, 0);
+  });
+
+  test('reads a treble note above a loud low thump', () => {
+    const note = synthesizeTone({ frequencyHz: 2637, amplitudes: [1] });
+    const thump = synthesizeTone({ frequencyHz: 150, amplitudes: [1, 1, 1], inharmonicity: 0.1 });
+
+    expect(detectFrequency(mixSamples(note, thump))).toBeCloseTo(2637, 0);
   });
 });
 
@@ -93,11 +116,21 @@ describe('no reading', () => {
   ])('never reads a note in %s', (_, feedback) => {
     const random = createRandom(5);
     let sample = 0;
-    const noise = new Float32Array(2 * SAMPLE_RATE).map(
+    const noise = new Float32Array(10 * SAMPLE_RATE).map(
       () => (sample = feedback * sample + 0.02 * sampleGaussian(random)),
     );
 
     expect(detectFrames(noise).filter(Boolean)).toEqual([]);
+  });
+
+  test.each([
+    ['a major triad', [60, 64, 67]],
+    ['a minor triad', [57, 60, 64]],
+    ['a dominant seventh chord', [55, 59, 62, 65]],
+  ])('reads no note in %s', (_, notes) => {
+    const tones = notes.map(note => synthesizeTone({ frequencyHz: getNoteFrequency(note) }));
+
+    expect(detectFrequency(mixSamples(...tones))).toBeNull();
   });
 
   test('clears the reading when the note ends', () => {
