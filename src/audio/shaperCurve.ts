@@ -2,7 +2,7 @@
 export function createShaperCurve(
   pointCount: number,
   transfer: (input: number) => number,
-): Float32Array {
+): Float32Array<ArrayBuffer> {
   return new Float32Array(pointCount).map((_, index) =>
     transfer((2 * index) / (pointCount - 1) - 1),
   );

@@ -39,7 +39,7 @@ export function createControllerValues(): ControllerValues {
   };
 }
 
-export function getBendSemitones({ bend, bendRange }: ControllerValues): number {
+function getBendSemitones({ bend, bendRange }: ControllerValues): number {
   return convertBendToSemitones(bend, bendRange);
 }
 

@@ -7,10 +7,10 @@ import {
   soundSettingsSchema,
 } from './soundSettings';
 
-export const MAX_SOURCE_COUNT = 6;
-export const MAX_HARMONIC_COUNT = 64;
-export const WAVE_SHAPES = ['sine', 'triangle', 'sawtooth', 'square', 'pulse'] as const;
-export const NOISE_COLORS = ['white', 'pink', 'brown'] as const;
+const MAX_SOURCE_COUNT = 6;
+const MAX_HARMONIC_COUNT = 64;
+const WAVE_SHAPES = ['sine', 'triangle', 'sawtooth', 'square', 'pulse'] as const;
+const NOISE_COLORS = ['white', 'pink', 'brown'] as const;
 export const LFO_SHAPES = ['sine', 'triangle', 'square', 'rampUp', 'rampDown', 'random'] as const;
 export const DRUM_PIECE_NAMES = [
   'kick',

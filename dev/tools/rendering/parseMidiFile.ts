@@ -2,6 +2,7 @@ import { parseMidi, type MidiData, type MidiEvent, type MidiHeader } from 'midi-
 import {
   BEND_CENTER,
   CHANNEL_PRESSURE,
+  MAX_DATA_VALUE,
   NOTE_OFF,
   POLY_PRESSURE,
 } from '../../../src/midi/constants';
@@ -102,6 +103,17 @@ function convertToMessage(event: MidiEvent): MidiMessage | null {
   }
 }
 
+/** In a packet, a data byte with its high bit set would be read as a timestamp. */
+function checkDataBytes(message: MidiMessage, tick: number): void {
+  const invalidByte = message.slice(1).find(byte => byte > MAX_DATA_VALUE);
+  if (invalidByte !== undefined) {
+    throw new Error(
+      `the MIDI file is damaged: a data byte must be at most ${MAX_DATA_VALUE}, ` +
+        `got ${invalidByte} at tick ${tick}`,
+    );
+  }
+}
+
 /** Converts a Standard MIDI File to the packets that an instrument playing it would send. */
 export function parseMidiFile(file: Buffer): Performance {
   const midi = parseChunks(selectMidiChunks(file));
@@ -114,6 +126,7 @@ export function parseMidiFile(file: Buffer): Performance {
     previousTick = tick;
     const message = convertToMessage(event);
     if (message) {
+      checkDataBytes(message, tick);
       packets.push({ timeSeconds, bytes: encodePackets([message])[0] });
     } else if (event.type === 'setTempo') {
       secondsPerTick = getSecondsPerTick(midi.header, event.microsecondsPerBeat);

@@ -1,4 +1,5 @@
 import type { AudioNode } from 'react-native-audio-api';
+import { createShaperCurve } from '../../audio/shaperCurve';
 import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from '../../midi/pitch';
 import { DRUM_PIECE_NAMES, type SourceOfType } from '../engineParams';
 import { getSecondsToSilence, scheduleDecay, scheduleEnvelope } from '../envelope';
@@ -26,9 +27,7 @@ interface DrumHit {
 
 function createDriveCurve(drive: number): Float32Array<ArrayBuffer> {
   const gain = 1 + drive * MAX_DRIVE_GAIN;
-  return new Float32Array(DRIVE_CURVE_LENGTH).map((_, index) =>
-    Math.tanh(gain * ((2 * index) / (DRIVE_CURVE_LENGTH - 1) - 1)),
-  );
+  return createShaperCurve(DRIVE_CURVE_LENGTH, input => Math.tanh(gain * input));
 }
 
 /** Adds one or two decaying sines that sweep to their pitch. Returns their duration in seconds. */

@@ -10,6 +10,7 @@ import type {
 } from 'react-native-audio-api';
 import type { AudioTiming } from '../../audio/AudioEngine';
 import { SmoothedParam } from '../../audio/SmoothedParam';
+import { CENTS_PER_OCTAVE } from '../tracking';
 
 /** The Butterworth Q, in decibels. It has no peak, so a feedback loop through it stays stable. */
 const BUTTERWORTH_Q_DB = -3.0103;
@@ -18,7 +19,7 @@ const REFERENCE_CUTOFF_HZ = 1000;
 const CUTOFF_TIME_CONSTANT_SECONDS = 0.04;
 
 function convertCutoffToCents(cutoffHz: number): number {
-  return 1200 * Math.log2(cutoffHz / REFERENCE_CUTOFF_HZ);
+  return CENTS_PER_OCTAVE * Math.log2(cutoffHz / REFERENCE_CUTOFF_HZ);
 }
 
 /** Creates nodes and disconnects them together. The engine never frees a connected cycle. */

@@ -63,6 +63,7 @@ describe('Standard MIDI File', () => {
     ['truncated: a chunk ends', validFile.subarray(0, -3)],
     ['truncated: it has 0 of 1 tracks', validFile.subarray(0, 14)],
     ['time division is 0', Buffer.from(validFile).fill(0, 12, 14)],
+    ['at most 127, got 200 at tick 100', Buffer.from(validFile).fill(200, 25, 26)],
     ['damaged', Buffer.from(validFile).fill(0xf4, 23, 24)],
   ])('reports that a file %s', (message, file) => {
     expect(() => parsePerformance(file, 'song.mid')).toThrow(message);
