@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   AudioContext,
   AudioManager,
@@ -18,6 +18,7 @@ import { startLoopClock } from './loopClock';
 const BUFFER_DURATION_SECONDS = 0.005;
 const SUPPORTED_SAMPLE_RATES = [44100, 48000];
 const FALLBACK_SAMPLE_RATE = 48000;
+const LAST_API_LEVEL_WITH_BACKGROUND_START = 30;
 
 // mixWithOthers lets a player practise over another app's backing track.
 const SESSION_OPTIONS: Record<SessionCategory, SessionOptions> = {
@@ -32,6 +33,14 @@ const SESSION_OPTIONS: Record<SessionCategory, SessionOptions> = {
 
 function parseOutputRoute(route: string): OutputRoute {
   return OUTPUT_ROUTES.find(candidate => candidate === route) ?? 'other';
+}
+
+/** The library tries to start the service only once for a notification, even if Android refuses. */
+function canStartForegroundService(): boolean {
+  return (
+    AppState.currentState !== 'background' ||
+    Number(Platform.Version) <= LAST_API_LEVEL_WITH_BACKGROUND_START
+  );
 }
 
 function createAudioSession(): AudioSession {
@@ -65,14 +74,14 @@ function createAudioSession(): AudioSession {
       if (Platform.OS !== 'android') {
         return;
       }
-      if (isEnabled) {
+      if (!isEnabled) {
+        await PlaybackNotificationManager.hide();
+      } else if (canStartForegroundService()) {
         await PlaybackNotificationManager.show({
           title: 'Versine',
           artist: 'Sound stays on while the screen is locked',
           state: 'playing',
         });
-      } else {
-        await PlaybackNotificationManager.hide();
       }
     },
   };
