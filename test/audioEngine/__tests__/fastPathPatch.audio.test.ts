@@ -80,6 +80,15 @@ test.each([1, 0.5])('a loop at rate %d plays the frames before loopStart once', 
   expect(samples).toEqual([0, 0.3, 0.79, 0.6, 0.6].map(Math.fround));
 });
 
+test('a loop wraps when one step is longer than the loop', () => {
+  // playbackRate has a low limit, so seven octaves of detune make the step 224 frames.
+  const source = playRampBuffer(100, 1.75);
+  source.loop = true;
+  source.detune.value = 8400;
+  const getExpected = (frame: number) => ((frame * 224) % 100) / 100;
+  expect(getLargestError(renderQuanta(context, 8).left, getExpected)).toBeLessThan(1e-6);
+});
+
 test('a loop point in seconds lands on its frame', () => {
   // In floating point, 27 / 48000 * 48000 is just below 27.
   Object.assign(playRampBuffer(100, 1), { loop: true, loopEnd: 27 / SAMPLE_RATE });
