@@ -18,9 +18,12 @@ const SILENCE_PEAK = 0.003;
 const MAX_DC_OFFSET = 0.002;
 const MAX_PITCH_ERROR_CENTS = 5;
 const FULL_SCALE = 1;
-/** Two sounds are near-duplicates when they are closer than both of these. */
-const MIN_SPECTRUM_DISTANCE_DB = 3;
-const MIN_ENVELOPE_DISTANCE_DB = 2;
+/**
+ * Two sounds are near-duplicates when they are closer than both of these. Raising the cutoff by
+ * 10 % moves the catalogue's most resonant sounds almost this far.
+ */
+const MIN_SPECTRUM_DISTANCE_DB = 4;
+const MIN_ENVELOPE_DISTANCE_DB = 2.75;
 /** Both the bass and the other sounds play these notes. */
 const FINGERPRINT_NOTES = [48, 60];
 

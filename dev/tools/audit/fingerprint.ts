@@ -80,10 +80,10 @@ function getRmsDifference(
   second: readonly number[],
   floorDb: number,
 ): number {
-  const squares = first.flatMap((value, index) =>
-    value > floorDb || second[index] > floorDb ? [(value - second[index]) ** 2] : [],
-  );
-  return Math.sqrt(getSum(squares) / squares.length);
+  const differences = first
+    .map((value, index) => value - second[index])
+    .filter((_, index) => first[index] > floorDb || second[index] > floorDb);
+  return Math.sqrt(getSum(differences.map(value => value * value)) / differences.length);
 }
 
 export function measureDistance(first: Fingerprint, second: Fingerprint): FingerprintDistance {

@@ -33,7 +33,9 @@ export function measureLoudness({ left, right, sampleRate }: RenderedAudio): num
     throw new Error(`sampleRate must be ${FILTER_SAMPLE_RATE}, got ${sampleRate}`);
   }
   const [weightedLeft, weightedRight] = [left, right].map(applyKWeighting);
-  const getPower = (frame: number): number => weightedLeft[frame] ** 2 + weightedRight[frame] ** 2;
+  // Babel turns `**` into Math.pow, and each lookup of a global is slow in Jest's sandbox.
+  const getPower = (frame: number): number =>
+    weightedLeft[frame] * weightedLeft[frame] + weightedRight[frame] * weightedRight[frame];
   const windowFrames = WINDOW_SECONDS * sampleRate;
   let energy = 0;
   let maxEnergy = 0;

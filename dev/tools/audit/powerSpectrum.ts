@@ -30,7 +30,9 @@ export function createSpectrumAnalyzer(frameCount: number): SpectrumAnalyzer {
       }
       fft.realTransform(output, input);
       for (let bin = 0; bin < powers.length; bin++) {
-        powers[bin] += output[2 * bin] ** 2 + output[2 * bin + 1] ** 2;
+        const real = output[2 * bin];
+        const imaginary = output[2 * bin + 1];
+        powers[bin] += real * real + imaginary * imaginary;
       }
     }
     return { powers, binWidthHz: sampleRate / frameCount };

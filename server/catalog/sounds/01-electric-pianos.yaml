@@ -52,24 +52,24 @@ sounds:
     name: Reed Piano
     tags: [electric-piano, piano, reed, tremolo]
     sources:
-      - { type: harmonics, amplitudes: [1, 0.25, 0.5, 0.12, 0.22, 0.05, 0.08] }
+      - { type: harmonics, amplitudes: [1, 0.25, 0.6, 0.12, 0.32, 0.05, 0.14, 0.02, 0.06] }
       - type: wave
         shape: pulse
         pulseWidth: 0.2
-        level: 0.7
-        velocityToLevel: 0.7
-        envelope: { decaySeconds: 1.8 }
+        level: 0.8
+        velocityToLevel: 0.6
+        envelope: { decaySeconds: 2.6 }
     envelope: { attackSeconds: 0.002, decaySeconds: 7, sustainLevel: 0, releaseSeconds: 0.12 }
-    filter: { cutoffHz: 2600 }
+    filter: { cutoffHz: 2800 }
     modulation:
       velocityToCutoffOctaves: 2
       keyToCutoff: 0.5
       keyToDecay: 0.5
-      lfo: { rateHz: 5.6, amplitudeDepth: 0.4 }
+      lfo: { rateHz: 5.6, amplitudeDepth: 0.45 }
     effects:
       - { type: distortion, wet: 0.35, params: { drive: 0.3, toneHz: 5000 } }
       - { type: reverb, wet: 0.1, params: { decaySeconds: 1.2 } }
-    level: 1.01
+    level: 0.93
 
   - id: velvet-ballad
     name: Velvet Ballad

@@ -10,61 +10,61 @@ sounds:
       - type: harmonics
         amplitudes:
           [
+            0.7,
             1,
-            0.75,
-            0.38,
-            0.32,
+            0.55,
+            0.5,
+            0.4,
+            0.26,
             0.2,
+            0.03,
+            0.11,
             0.14,
-            0.1,
-            0.02,
-            0.07,
-            0.08,
+            0.15,
+            0.14,
+            0.12,
             0.09,
-            0.08,
-            0.07,
             0.05,
+            0.025,
+            0.04,
+            0.05,
+            0.06,
+            0.05,
+            0.04,
             0.03,
-            0.016,
-            0.027,
-            0.03,
-            0.03,
-            0.03,
-            0.028,
-            0.021,
-            0.013,
-            0.006,
+            0.02,
             0.01,
-            0.013,
-            0.014,
-            0.013,
-            0.011,
+            0.016,
+            0.02,
+            0.021,
+            0.02,
+            0.016,
+            0.012,
             0.008,
-            0.005,
-            0.002,
+            0.004,
           ]
-        envelope: { decaySeconds: 2.4, sustainLevel: 0.1 }
+        envelope: { decaySeconds: 3.2, sustainLevel: 0.2 }
       - type: harmonics
-        amplitudes: [1, 0.55, 0.28, 0.18, 0.12, 0.07, 0.04, 0.01, 0.02, 0.02]
+        amplitudes: [1, 0.8, 0.4, 0.3, 0.22, 0.13, 0.08, 0.01, 0.04, 0.04]
         cents: 1
-        level: 0.45
+        level: 0.55
       - type: noise
         color: pink
         level: 0.5
         filter: { type: lowpass, cutoffHz: 900 }
         envelope: { decaySeconds: 0.07 }
         velocityToLevel: 0.3
-    envelope: { attackSeconds: 0.002, decaySeconds: 15, sustainLevel: 0, releaseSeconds: 0.25 }
+    envelope: { attackSeconds: 0.002, decaySeconds: 17, sustainLevel: 0, releaseSeconds: 0.25 }
     filter: { cutoffHz: 1900 }
     modulation:
-      filterEnvelope: { amountOctaves: 1.8, decaySeconds: 2.2 }
+      filterEnvelope: { amountOctaves: 1.8, decaySeconds: 2.6 }
       velocityToCutoffOctaves: 2.4
       keyToCutoff: 0.5
       keyToDecay: 0.6
       keyToPan: 0.45
       velocityToLevel: 0.75
     effects: [{ type: reverb, wet: 0.16, params: { decaySeconds: 1.7 } }]
-    level: 0.78
+    level: 0.62
 
   - id: rock-piano
     name: Rock Piano

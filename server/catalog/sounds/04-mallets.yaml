@@ -26,11 +26,16 @@ sounds:
     effects: [{ type: reverb, wet: 0.2 }]
     level: 1.13
 
-  - id: concert-marimba
-    name: Concert Marimba
+  - id: octave-marimba
+    name: Octave Marimba
     tags: [mallet, marimba, wood]
     sources:
       - { type: wave, shape: sine }
+      - type: harmonics
+        amplitudes: [1, 0, 0, 0.45]
+        semitones: 12
+        level: 0.8
+        envelope: { decaySeconds: 1.6 }
       - type: wave
         shape: sine
         semitones: 24
@@ -38,22 +43,15 @@ sounds:
         velocityToLevel: 0.5
         keyToLevelDb: -4
         envelope: { decaySeconds: 0.35 }
-      - type: wave
-        shape: sine
-        semitones: 39.69
-        level: 0.18
-        velocityToLevel: 0.7
-        keyToLevelDb: -5
-        envelope: { decaySeconds: 0.12 }
       - type: noise
         color: pink
-        level: 0.3
-        filter: { type: lowpass, cutoffHz: 1200 }
+        level: 0.4
+        filter: { type: lowpass, cutoffHz: 2200 }
         envelope: { decaySeconds: 0.03 }
-    envelope: { attackSeconds: 0.002, decaySeconds: 1.5, sustainLevel: 0, releaseSeconds: 1.2 }
-    modulation: { keyToDecay: 0.55, keyToPan: 0.45 }
+    envelope: { attackSeconds: 0.002, decaySeconds: 2, sustainLevel: 0, releaseSeconds: 1.4 }
+    modulation: { keyToDecay: 0.45, keyToPan: 0.45 }
     effects: [{ type: reverb, wet: 0.18, params: { decaySeconds: 1.5 } }]
-    level: 1.48
+    level: 0.94
 
   - id: ragtime-xylophone
     name: Ragtime Xylophone

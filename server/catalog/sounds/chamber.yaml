@@ -18,15 +18,19 @@ sounds:
     effects: [{ type: reverb, wet: 0.1, params: { decaySeconds: 0.8 } }]
     level: 3.2
 
-  - id: solo-viola
-    name: Solo Viola
-    tags: [bowed, solo, continuous-pitch, breath]
-    sources: [{ type: sample, sampleSetId: viola }]
-    envelope: { releaseSeconds: 0.4 }
-    filter: { cutoffHz: 9000 }
-    modulation: { velocityToCutoffOctaves: 1.5 }
+  - id: viola-sul-tasto
+    name: Viola Sul Tasto
+    tags: [bowed, solo, soft, continuous-pitch, breath]
+    sources:
+      - { type: sample, sampleSetId: viola }
+      - { type: noise, color: pink, level: 0.05, filter: { cutoffHz: 2400 } }
+    envelope: { attackSeconds: 0.45, releaseSeconds: 0.7 }
+    filter: { cutoffHz: 1100 }
+    modulation: { keyToCutoff: 0.7, velocityToCutoffOctaves: 1 }
+    voiceMode: mono
+    glideSeconds: 0.1
     effects: *recital-room
-    level: 3.1
+    level: 3.7
 
   - id: solo-cello
     name: Solo Cello
@@ -35,7 +39,7 @@ sounds:
     envelope: { releaseSeconds: 0.55 }
     filter: { cutoffHz: 8000 }
     effects: *recital-room
-    level: 3.2
+    level: 3.1
 
   - id: arco-bass
     name: Arco Bass

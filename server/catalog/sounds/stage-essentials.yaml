@@ -52,7 +52,7 @@ sounds:
     effects:
       - { type: compressor, wet: 1, params: { thresholdDb: -34, ratio: 5, makeupDb: 8 } }
       - { type: chorus, wet: 0.2 }
-    level: 1.43
+    level: 1.44
 
   - id: string-orchestra
     name: String Orchestra

@@ -79,7 +79,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.4, params: { timeSeconds: 0.62, feedback: 0.6 } }
       - { type: reverb, wet: 0.35, params: { decaySeconds: 5 } }
-    level: 5.4
+    level: 4.9
 
   - id: memphis-reeds
     name: Memphis Reeds
@@ -167,7 +167,7 @@ sounds:
     effects:
       - { type: delay, wet: 0.45, params: { timeSeconds: 0.75, feedback: 0.65, toneHz: 2500 } }
       - { type: reverb, wet: 0.65, params: { decaySeconds: 10 } }
-    level: 5.5
+    level: 5.6
 
   - id: parlour-upright
     name: Parlour Upright
@@ -190,7 +190,7 @@ sounds:
         keyToCutoff: 0.4,
       }
     effects: [{ type: reverb, wet: 0.12, params: { decaySeconds: 0.7 } }]
-    level: 3.8
+    level: 3.9
 
   - id: saloon-tack
     name: Saloon Tack
@@ -200,7 +200,7 @@ sounds:
     filter: { cutoffHz: 16000 }
     modulation: { keyToDecay: 0.55, keyToPan: 0.25, velocityToCutoffOctaves: 2 }
     effects: [{ type: reverb, wet: 0.16, params: { decaySeconds: 0.9 } }]
-    level: 3.4
+    level: 3.5
 
   - id: touring-grand
     name: Touring Grand

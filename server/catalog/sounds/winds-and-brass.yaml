@@ -195,7 +195,7 @@ sounds:
     envelope: { decaySeconds: 0.9, sustainLevel: 0.7, releaseSeconds: 0.12 }
     modulation: { keyToPan: 0.4 }
     effects: *room
-    level: 4.4
+    level: 4.3
 
   - id: sforzando-swell
     name: Sforzando Swell

@@ -87,7 +87,8 @@ describe('the bundled sounds', () => {
   });
 });
 
-test.each(['studio-piano', 'ladder-bass', 'warm-pad', 'lyric-violin', 'night-wind'])(
+// The cutoff has the most effect on the last two.
+test.each(['studio-piano', 'warm-pad', 'night-wind', 'acid-line', 'resonant-zap'])(
   'the audit rejects a copy of %s with its cutoff raised by 10 %%',
   async soundId => {
     const original = sounds.find(({ id }) => id === soundId)!;
