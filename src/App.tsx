@@ -2,7 +2,8 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { EmptyState, Page } from './components';
+import { DeferredMount, EmptyState, Page } from './components';
+import { EmptyStateDrawing } from './features/soundDrawing';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Runtime } from './runtime/createRuntime';
 import { RuntimeContext } from './runtime/RuntimeContext';
@@ -25,7 +26,9 @@ function AppContent({ loadRuntime }: AppProps): ReactElement {
   if (runtime) {
     return (
       <RuntimeContext value={runtime}>
-        <RootNavigator />
+        <DeferredMount placeholder={<Page />}>
+          <RootNavigator />
+        </DeferredMount>
       </RuntimeContext>
     );
   }
@@ -33,6 +36,7 @@ function AppContent({ loadRuntime }: AppProps): ReactElement {
     <Page>
       {hasFailed && (
         <EmptyState
+          drawing={<EmptyStateDrawing />}
           title="Versine could not start"
           message="Nothing has been lost. Check that the phone has free space and that the app is up to date."
           action={{ label: 'Try again', onPress: startRuntime }}

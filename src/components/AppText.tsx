@@ -1,6 +1,6 @@
 import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { typography, useColors, type TextVariant } from '../theme';
+import { MAX_FONT_SCALES, typography, useColors, type TextVariant } from '../theme';
 import { useAnnouncement } from './useAnnouncement';
 
 export type TextTone = 'primary' | 'secondary' | 'disabled';
@@ -10,8 +10,6 @@ export const TONE_COLOR_NAMES = {
   secondary: 'textSecondary',
   disabled: 'border',
 } as const;
-
-const MAX_FONT_SCALE = 2;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -33,7 +31,7 @@ export function AppText({
   const TextComponent = textProps.role === 'alert' ? AlertText : Text;
   return (
     <TextComponent
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[typography[variant], { color }, style]}
     />

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout, spacing } from '../theme';
 import { AppText } from './AppText';
 import { TextAction, type Action } from './TextAction';
+
+const MAX_TEXT_WIDTH = 272;
 
 interface EmptyStateProps {
   drawing?: ReactNode;
@@ -13,14 +15,17 @@ interface EmptyStateProps {
 
 /** Fills its parent. It also serves the offline, error and denied states of a whole screen. */
 export function EmptyState({ drawing, title, message, action }: EmptyStateProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_TEXT_WIDTH * fontScale, width - 2 * layout.pageMargin);
+  const textStyle = [styles.text, { maxWidth }];
   return (
     <View style={styles.container}>
       {drawing && <View style={styles.drawing}>{drawing}</View>}
-      <AppText variant="subheading" style={styles.text}>
+      <AppText role="heading" variant="subheading" style={textStyle}>
         {title}
       </AppText>
       {message ? (
-        <AppText tone="secondary" style={styles.text}>
+        <AppText tone="secondary" style={textStyle}>
           {message}
         </AppText>
       ) : null}
@@ -38,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   drawing: { marginBottom: spacing.md },
-  text: { maxWidth: 272, textAlign: 'center' },
+  text: { textAlign: 'center' },
   action: { marginTop: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
 import { Page } from './Page';
 import { PageFooter } from './PageFooter';
 
@@ -35,6 +36,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return (
       <Page footer={footer}>
         <EmptyState
+          drawing={<Icon name="sounds" size={48} tone="secondary" />}
           title="This screen ran into a problem"
           message="Your sound keeps playing, and everything you saved is safe."
         />

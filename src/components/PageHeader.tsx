@@ -1,11 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout, spacing, useColors, useIsCompactLayout } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  layout,
+  MAX_FONT_SCALES,
+  spacing,
+  typography,
+  useColors,
+  useIsCompactLayout,
+} from '../theme';
 import { AppText } from './AppText';
 import { TextAction } from './TextAction';
 
 const DRAWING_SIZE = 80;
 const COMPACT_DRAWING_SIZE = 56;
+const BACK_ACTION_WIDTH = 56;
 
 interface PageHeaderProps {
   /** Returns the drawing for a square of `size`. */
@@ -28,6 +36,7 @@ export function PageHeader({
 }: PageHeaderProps): ReactElement {
   const colors = useColors();
   const isCompact = useIsCompactLayout();
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.label);
   return (
     <View style={[styles.header, isCompact && styles.compactHeader]}>
       <View
@@ -45,11 +54,15 @@ export function PageHeader({
           variant="label"
           tone="secondary"
           numberOfLines={1}
-          style={onBack && styles.overlineBesideBack}
+          style={onBack && { marginRight: BACK_ACTION_WIDTH * labelScale }}
         >
           {overline}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={isCompact ? 1 : 2}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={isCompact ? 1 : 2}
+        >
           {title}
         </AppText>
         {typeof status === 'string' ? (
@@ -65,7 +78,10 @@ export function PageHeader({
           label={backLabel}
           leadingIcon="chevronLeft"
           onPress={onBack}
-          style={styles.back}
+          style={[
+            styles.back,
+            { minHeight: 2 * spacing.md + typography.label.lineHeight * labelScale },
+          ]}
         />
       )}
     </View>
@@ -87,6 +103,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: layout.valueColumnOffset - layout.formRuleOffset - layout.ruleWidth,
   },
-  overlineBesideBack: { marginRight: 72 },
   back: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end' },
 });

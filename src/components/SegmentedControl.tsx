@@ -1,6 +1,11 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { layout, motion, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -24,7 +29,7 @@ interface SegmentedControlProps<Value> {
   isDisabled?: boolean;
 }
 
-function Underline({ x, width }: LayoutRectangle): ReactElement {
+function Underline({ x, width }: { x: number; width: number }): ReactElement {
   const colors = useColors();
   const animatedX = useSharedValue(x);
   const animatedWidth = useSharedValue(width);
@@ -34,7 +39,7 @@ function Underline({ x, width }: LayoutRectangle): ReactElement {
   }, [animatedX, animatedWidth, x, width]);
   const animatedStyle = useAnimatedStyle(
     () => ({
-      width: animatedWidth.value - 2 * SEGMENT_PADDING,
+      width: animatedWidth.value,
       transform: [{ translateX: animatedX.value + SEGMENT_PADDING }],
     }),
     [animatedX, animatedWidth],
@@ -56,14 +61,20 @@ export function SegmentedControl<Value extends string | number | boolean | null>
   isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [segmentFrames, setSegmentFrames] = useState<Record<string, LayoutRectangle>>({});
-  const selectedFrame: LayoutRectangle | undefined = segmentFrames[String(value)];
+  const isMotionReduced = useReducedMotion();
+  const [segmentOffsets, setSegmentOffsets] = useState<Partial<Record<string, number>>>({});
+  const [labelWidths, setLabelWidths] = useState<Partial<Record<string, number>>>({});
+  const selectedOffset = segmentOffsets[String(value)];
+  const selectedWidth = labelWidths[String(value)];
 
   useEffect(() => {
-    if (selectedFrame) {
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedFrame.x - 2 * layout.touchTarget) });
+    if (selectedOffset !== undefined) {
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(0, selectedOffset - 2 * layout.touchTarget),
+        animated: !isMotionReduced,
+      });
     }
-  }, [selectedFrame]);
+  }, [isMotionReduced, selectedOffset]);
 
   return (
     <ScrollView
@@ -90,7 +101,7 @@ export function SegmentedControl<Value extends string | number | boolean | null>
               disabled={isDisabled}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent }) =>
-                setSegmentFrames(frames => ({ ...frames, [key]: nativeEvent.layout }))
+                setSegmentOffsets(offsets => ({ ...offsets, [key]: nativeEvent.layout.x }))
               }
               style={styles.segment}
             >
@@ -98,13 +109,18 @@ export function SegmentedControl<Value extends string | number | boolean | null>
                 variant="label"
                 tone={isDisabled ? 'disabled' : enabledTone}
                 numberOfLines={1}
+                onLayout={({ nativeEvent }) =>
+                  setLabelWidths(widths => ({ ...widths, [key]: nativeEvent.layout.width }))
+                }
               >
                 {option.label}
               </AppText>
             </Touchable>
           );
         })}
-        {selectedFrame && <Underline {...selectedFrame} />}
+        {selectedOffset !== undefined && selectedWidth !== undefined && (
+          <Underline x={selectedOffset} width={selectedWidth} />
+        )}
       </View>
     </ScrollView>
   );
@@ -113,7 +129,7 @@ export function SegmentedControl<Value extends string | number | boolean | null>
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SEGMENT_PADDING },
   row: { flexDirection: 'row' },
-  segment: { paddingHorizontal: SEGMENT_PADDING, minWidth: 44, alignItems: 'center' },
+  segment: { paddingHorizontal: SEGMENT_PADDING, alignItems: 'flex-start' },
   underline: {
     position: 'absolute',
     left: 0,

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     marginTop: layout.ruleWidth,
   },
   label: { flexShrink: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

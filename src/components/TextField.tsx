@@ -1,6 +1,6 @@
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { layout, spacing, typography, useColors, useThemeScheme } from '../theme';
+import { layout, MAX_FONT_SCALES, spacing, typography, useColors, useThemeScheme } from '../theme';
 import { AppText } from './AppText';
 import { FormRow } from './Form';
 
@@ -47,7 +47,7 @@ export function TextField({
         cursorColor={colors.textPrimary}
         selectionColor={colors.border}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

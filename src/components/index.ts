@@ -1,6 +1,8 @@
 export { ActionMenu } from './ActionMenu';
+export { getAdjustableProps } from './adjustableProps';
 export { AppText, type TextTone } from './AppText';
 export { Banner } from './Banner';
+export { DeferredMount } from './DeferredMount';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
@@ -9,6 +11,7 @@ export * from './formatters';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export type { IconName } from './iconPaths';
+export { LoadingState } from './LoadingState';
 export { NameDialog } from './NameDialog';
 export { NoteName } from './NoteName';
 export { Page } from './Page';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { EmptyState, Page } from '../components';
 import { SoundEditor, type EditorSource } from '../features/editor/SoundEditor';
+import { EmptyStateDrawing } from '../features/soundDrawing';
 import type { RootScreenProps, RootStackParamList } from '../navigation/routes';
 import { isPreset, resolveSound } from '../presets/soundInventory';
 import type { Runtime } from '../runtime/createRuntime';
@@ -31,6 +32,7 @@ export function SoundEditorScreen({
     return (
       <Page>
         <EmptyState
+          drawing={<EmptyStateDrawing />}
           title="This sound is no longer available"
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Page, PageHeader } from '../components';
 import { SectionTabs } from '../features/browser/SectionTabs';
@@ -8,6 +9,7 @@ import { PresetList } from '../features/library/PresetList';
 import { CurveImage, LOGO_CURVE } from '../features/soundDrawing';
 import type { RootScreenProps } from '../navigation/routes';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { spacing } from '../theme';
 
 const SECTIONS = ['library', 'browse'] as const;
 
@@ -38,7 +40,9 @@ export function SoundPickerScreen({
             status={setupName}
             onBack={navigation.goBack}
           />
-          <SectionTabs sections={SECTIONS} section={section} onChange={setSection} />
+          <View style={styles.tabs}>
+            <SectionTabs sections={SECTIONS} section={section} onChange={setSection} />
+          </View>
         </>
       }
       footer={section === 'browse' && <SelectionFooter slotTarget={slotTarget} />}
@@ -51,3 +55,5 @@ export function SoundPickerScreen({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { marginTop: -spacing.md } });

@@ -22,3 +22,17 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** As in the systems' own text styles, large type grows less, so that a word still fits a line. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.25,
+  title: 1.4,
+  heading: 1.5,
+  subheading: 1.6,
+  tileTitle: 1.6,
+  body: 2,
+  caption: 2,
+  label: 1.8,
+  // The bars of Live Mode have a fixed height, so that nothing moves the tiles.
+  stageLabel: 1.3,
+};

@@ -55,7 +55,7 @@ test('keeps the reference pitch and instrument key after a restart', async ({ ph
   await phone.launch();
   await phone.openTab('Tools');
   await phone.tapButton('Increase reference pitch');
-  await page.getByRole('radio', { name: 'B flat' }).click();
+  await page.getByRole('radio', { name: 'B-flat' }).click();
 
   await phone.launch();
   await phone.openTab('Tools');

@@ -86,7 +86,7 @@ export function SelectionBar({
           role="alert"
           variant="caption"
           tone="secondary"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.message}
         >
           {message}

@@ -9,6 +9,7 @@ import { useResolvedSound } from './useResolvedSound';
 import { useSoundPress } from './useSoundPress';
 
 const BADGE_SIZE = 14;
+const MIN_TEXT_HEIGHT = 48;
 const BADGES: Record<Availability, { icon?: IconName; description?: string; note?: string }> = {
   available: {},
   notOwned: { icon: 'lock', description: 'locked' },
@@ -20,6 +21,10 @@ const BADGES: Record<Availability, { icon?: IconName; description?: string; note
 interface SoundTileProps {
   item: SoundOrPreset;
   drawingSize: number;
+}
+
+export function getMinTileHeight(drawingSize: number): number {
+  return spacing.sm + drawingSize + MIN_TEXT_HEIGHT;
 }
 
 export const SoundTile = memo(function SoundTileView({
@@ -50,7 +55,7 @@ export const SoundTile = memo(function SoundTileView({
     >
       <InvertedTheme isInverted={isSelected}>
         <ResolvedDrawing resolved={resolved} size={drawingSize} isMuted={!isPlayable} />
-        <View style={styles.text}>
+        <View style={[styles.text, !isCompact && styles.wideText]}>
           <AppText
             variant="tileTitle"
             tone={isPlayable ? 'primary' : 'secondary'}
@@ -82,7 +87,13 @@ export const SoundTile = memo(function SoundTileView({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', paddingTop: spacing.sm },
-  text: { alignSelf: 'stretch', minHeight: 48, justifyContent: 'center', padding: spacing.xs },
+  text: {
+    alignSelf: 'stretch',
+    minHeight: MIN_TEXT_HEIGHT,
+    justifyContent: 'center',
+    padding: spacing.xs,
+  },
+  wideText: { paddingHorizontal: spacing.sm },
   name: { textAlign: 'center' },
   // Keeps a word such as "Harpsichord" on one line of a narrow tile.
   compactName: { fontSize: 14, lineHeight: 18 },

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, FormRow, Spinner, TextAction } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { layout, spacing, typography } from '../../theme';
+
+const SEARCH_ADVICE = 'Turn the instrument on, put it in Bluetooth MIDI mode and keep it close.';
 
 /** The last row of the nearby list, and its only row when `isListEmpty`. */
 export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): ReactElement | null {
@@ -26,7 +28,7 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
         <AppText tone="secondary" style={styles.message}>
           {hasFailed
             ? 'Your phone paused the search. It starts again in a few seconds.'
-            : 'Turn the instrument on, put it in Bluetooth MIDI mode and keep it close.'}
+            : SEARCH_ADVICE}
         </AppText>
         {renderSearchAction('Search again')}
       </FormRow>
@@ -35,7 +37,10 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
   if (status === 'scanning') {
     return isSearchComplete ? null : (
       <FormRow label={label}>
-        <Spinner label="Searching…" />
+        <View style={styles.spinner}>
+          <Spinner label="Searching…" />
+        </View>
+        {isListEmpty && <AppText tone="secondary">{SEARCH_ADVICE}</AppText>}
       </FormRow>
     );
   }
@@ -46,5 +51,6 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
 
 const styles = StyleSheet.create({
   title: { paddingTop: (layout.touchTarget - typography.subheading.lineHeight) / 2 },
+  spinner: { minHeight: layout.touchTarget, justifyContent: 'center' },
   message: { marginTop: spacing.xs },
 });

@@ -61,20 +61,17 @@ function EffectSection({ effects, index, onChange }: EffectSectionProps): ReactE
             label={`Move ${name} earlier`}
             isDisabled={index === 0}
             onPress={() => onChange(moveItem(effects, index, index - 1))}
-            style={styles.button}
           />
           <IconButton
             icon="chevronDown"
             label={`Move ${name} later`}
             isDisabled={index === effects.length - 1}
             onPress={() => onChange(moveItem(effects, index, index + 1))}
-            style={styles.button}
           />
           <IconButton
             icon="close"
             label={`Remove ${name}`}
             onPress={() => onChange(effects.filter((_, otherIndex) => otherIndex !== index))}
-            style={styles.button}
           />
         </View>
       </FormRow>
@@ -145,7 +142,7 @@ export const EffectSections = memo(function EffectSectionsView({
 const styles = StyleSheet.create({
   // The last icon, not its touch target, lines up with the page margin.
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -16 },
-  name: { flex: 1 },
-  button: { minWidth: 44 },
+  // The name may reach into the padding of the first button.
+  name: { flex: 1, marginRight: -14 },
   addAction: { minWidth: 92 },
 });

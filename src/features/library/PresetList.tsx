@@ -2,20 +2,20 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, formatCount, Spinner } from '../../components';
+import { EmptyState, formatCount, LoadingState } from '../../components';
 import { filterSounds, sortPresets } from '../../presets/filterSounds';
 import type { Preset } from '../../presets/preset';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { SlotTarget } from '../../setups/liveSetup';
-import { layout, spacing, useIsCompactLayout } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { SearchField } from '../browser/SearchField';
 import { SelectionFooter } from '../browser/SelectionFooter';
-import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { EmptyStateDrawing } from '../soundDrawing';
 import { PresetMenu, type PresetDialogName } from './PresetMenu';
 import { PresetRow } from './PresetRow';
 
-const EMPTY_DRAWING_SIZE = 156;
-const COMPACT_EMPTY_DRAWING_SIZE = 112;
+/** FlashList fills its first screen in one task, with a commit and a layout for each batch of rows. */
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 8 };
 
 interface PresetListProps {
   onBrowse: () => void;
@@ -68,6 +68,7 @@ function PresetRows({ slotTarget }: Pick<PresetListProps, 'slotTarget'>): ReactE
       <FlashList
         ref={listRef}
         data={matches}
+        overrideProps={FIRST_RENDER_PROPS}
         keyExtractor={preset => preset.id}
         renderItem={renderItem}
         onLoad={revealSelectedPreset}
@@ -101,15 +102,10 @@ export function PresetList({ onBrowse, slotTarget }: PresetListProps): ReactElem
   const { presetCollection } = useRuntime();
   const status = useStore(presetCollection.store, state => state.status);
   const isEmpty = useStore(presetCollection.store, state => state.documents.size === 0);
-  const drawingSize = useIsCompactLayout() ? COMPACT_EMPTY_DRAWING_SIZE : EMPTY_DRAWING_SIZE;
-  const drawing = <CurveImage curve={LOGO_CURVE} size={drawingSize} isMuted />;
+  const drawing = <EmptyStateDrawing />;
 
   if (status === 'loading') {
-    return (
-      <View style={styles.loading}>
-        <Spinner label="Opening your library" />
-      </View>
-    );
+    return <LoadingState label="Opening your library" />;
   }
   if (status === 'failed') {
     const action = { label: 'Try again', onPress: () => presetCollection.load() };
@@ -127,7 +123,6 @@ export function PresetList({ onBrowse, slotTarget }: PresetListProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   search: { paddingHorizontal: layout.pageMargin },
   list: { paddingVertical: spacing.sm },
 });

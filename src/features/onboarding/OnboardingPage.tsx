@@ -22,10 +22,10 @@ export function OnboardingPage({
   footer,
   onBack,
 }: OnboardingPageProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   useHardwareBack(onBack);
   const drawingSize = Math.round(
-    Math.min(width - 2 * spacing.xl, height * MAX_DRAWING_HEIGHT_RATIO),
+    Math.min(width - 2 * spacing.xl, (height * MAX_DRAWING_HEIGHT_RATIO) / Math.max(1, fontScale)),
   );
   return (
     <Page footer={<PageFooter {...footer} />}>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, Spinner } from '../../components';
+import { EmptyState, LoadingState } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { layout, spacing } from '../../theme';
-import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { EmptyStateDrawing } from '../soundDrawing';
 import { PriceNotice } from '../store/PriceNotice';
 import { useListedPacks } from './packHooks';
 import { PackRow } from './PackRow';
 
-const EMPTY_DRAWING_SIZE = 140;
 const EMPTY_TEXTS = {
   idle: { title: 'No packs yet', message: 'New sound packs will appear here.' },
   offline: { title: "You're offline", message: 'Connect to see the sound packs.' },
@@ -35,16 +34,12 @@ export function PackList(): ReactElement {
     );
   }
   if (refreshStatus === 'refreshing') {
-    return (
-      <View style={styles.loading}>
-        <Spinner label="Loading packs" />
-      </View>
-    );
+    return <LoadingState label="Loading packs" />;
   }
   return (
     <EmptyState
       {...EMPTY_TEXTS[refreshStatus]}
-      drawing={<CurveImage curve={LOGO_CURVE} size={EMPTY_DRAWING_SIZE} isMuted />}
+      drawing={<EmptyStateDrawing />}
       action={{ label: 'Retry', onPress: () => catalog.refresh() }}
     />
   );
@@ -53,5 +48,4 @@ export function PackList(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.pageMargin },
   rows: { paddingTop: spacing.md },
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -13,7 +13,8 @@ const DRAWING_GAP = layout.formRuleOffset - layout.labelColumnWidth;
 export function PackRow({ pack }: { pack: SoundPack }): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
-  const drawingSize = useIsCompactLayout() ? COMPACT_DRAWING_SIZE : layout.labelColumnWidth;
+  const isCompact = useIsCompactLayout();
+  const drawingSize = isCompact ? COMPACT_DRAWING_SIZE : layout.labelColumnWidth;
   const openPack = (): void => navigation.navigate('Pack', { packId: pack.id });
   return (
     <View style={styles.row}>
@@ -23,7 +24,11 @@ export function PackRow({ pack }: { pack: SoundPack }): ReactElement {
       <View style={[styles.details, { borderColor: colors.divider }]}>
         <Touchable aria-label={`${pack.name}. ${pack.description}`} onPress={openPack}>
           <View style={styles.title}>
-            <AppText variant="title" numberOfLines={2} style={styles.name}>
+            <AppText
+              variant={isCompact ? 'heading' : 'title'}
+              numberOfLines={2}
+              style={styles.name}
+            >
               {pack.name}
             </AppText>
             <Icon name="chevronRight" size={10} tone="secondary" />

@@ -9,7 +9,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { motion, useColors } from '../../theme';
-import { computeTraces, type SoundCurve } from './curveGeometry';
+import { computeTraces, limitTraceCount, type SoundCurve } from './curveGeometry';
 import {
   createTracePath,
   DECAY_OPACITY,
@@ -32,7 +32,10 @@ export function AnimatedCurve({ curve, size }: AnimatedCurveProps): ReactElement
     progress.value = withTiming(1, { ...motion.drawing, reduceMotion: ReduceMotion.Never });
   }, [progress]);
 
-  const traces = useDerivedValue(() => computeTraces(curve, size), [curve, size]);
+  const traces = useDerivedValue(
+    () => computeTraces(limitTraceCount(curve, size), size),
+    [curve, size],
+  );
   const outlinePath = useDerivedValue(() => createTracePath(traces.value.slice(0, 1)), [traces]);
   const decayPath = useDerivedValue(() => createTracePath(traces.value.slice(1)), [traces]);
   const end = isMotionReduced ? 1 : progress;

@@ -29,7 +29,7 @@ export function CurveImage({ curve, size, isMuted }: CurveImageProps): ReactElem
 
   const style = { width: size, height: size };
   if (!source) {
-    return <View style={style} />;
+    return <View testID="pending-drawing" style={style} />;
   }
   return (
     <Image

@@ -19,13 +19,26 @@ const FINAL_FUNDAMENTAL_GAIN = 0.56;
 const FINAL_PARTIAL_GAIN = 0.62;
 const POINTS_PER_CYCLE = 10;
 const MIN_POINTS_PER_SECTOR = 32;
+/** A large drawing needs more points, or its outline shows corners. */
+const MIN_POINTS_PER_UNIT_SIZE = 1.2;
+/** Traces closer than this many points merge into grey. */
+const MIN_SIZE_PER_TRACE = 9;
+
+export function limitTraceCount(curve: SoundCurve, size: number): SoundCurve {
+  'worklet';
+  return { ...curve, traceCount: Math.min(curve.traceCount, Math.ceil(size / MIN_SIZE_PER_TRACE)) };
+}
 
 /** `progress` is 0 for the first trace and 1 for the last. The origin is the centre. */
-function computeTrace(curve: SoundCurve, progress: number): Point[] {
+function computeTrace(curve: SoundCurve, progress: number, size: number): Point[] {
   'worklet';
   const { symmetryOrder, amplitudes } = curve;
   const sectorRadians = (2 * Math.PI) / symmetryOrder;
-  const sectorPointCount = Math.max(MIN_POINTS_PER_SECTOR, POINTS_PER_CYCLE * amplitudes.length);
+  const sectorPointCount = Math.max(
+    MIN_POINTS_PER_SECTOR,
+    POINTS_PER_CYCLE * amplitudes.length,
+    Math.ceil((size * MIN_POINTS_PER_UNIT_SIZE) / symmetryOrder),
+  );
   const decayedAmplitudes = amplitudes.map(
     (amplitude, index) =>
       amplitude * (FINAL_FUNDAMENTAL_GAIN * FINAL_PARTIAL_GAIN ** index) ** progress,
@@ -62,7 +75,7 @@ export function computeTraces(curve: SoundCurve, size: number): Point[][] {
   'worklet';
   const traces: Point[][] = [];
   for (let index = 0; index < curve.traceCount; index++) {
-    traces.push(computeTrace(curve, index / Math.max(1, curve.traceCount - 1)));
+    traces.push(computeTrace(curve, index / Math.max(1, curve.traceCount - 1), size));
   }
   const curveRadius = Math.max(...traces[0].map(({ x, y }) => Math.hypot(x, y)));
   const center = size / 2;

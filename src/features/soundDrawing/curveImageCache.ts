@@ -2,7 +2,7 @@ import { PixelRatio, type ImageURISource } from 'react-native';
 import { runOnUIAsync } from 'react-native-worklets';
 import { rasterizeToDataUri } from '../../components/rasterize';
 import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
-import { computeTraces, type SoundCurve } from './curveGeometry';
+import { computeTraces, limitTraceCount, type SoundCurve } from './curveGeometry';
 import {
   createTracePath,
   DECAY_OPACITY,
@@ -11,8 +11,6 @@ import {
 } from './curvePaths';
 
 const MAX_CACHED_IMAGE_COUNT = 400;
-/** Traces closer than this many points merge into grey. */
-const MIN_SIZE_PER_TRACE = 9;
 
 interface ImageRequest {
   readonly curve: SoundCurve;
@@ -26,9 +24,8 @@ let isProcessing = false;
 
 function rasterizeCurve(curve: SoundCurve, size: number, pixelRatio: number): string {
   'worklet';
-  const traceCount = Math.min(curve.traceCount, Math.ceil(size / MIN_SIZE_PER_TRACE));
   const pixelSize = Math.round(size * pixelRatio);
-  const traces = computeTraces({ ...curve, traceCount }, pixelSize);
+  const traces = computeTraces(limitTraceCount(curve, size), pixelSize);
   return rasterizeToDataUri(pixelSize, (canvas, paint) => {
     traces.forEach((trace, index) => {
       const path = createTracePath([trace]);

@@ -1,4 +1,6 @@
 export { AnimatedCurve } from './AnimatedCurve';
+export type { SoundCurve } from './curveGeometry';
 export { CurveImage } from './CurveImage';
-export { LOGO_CURVE } from './soundCurve';
+export { EmptyStateDrawing } from './EmptyStateDrawing';
+export { createSoundCurve, LOGO_CURVE } from './soundCurve';
 export { SoundDrawing } from './SoundDrawing';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { SoundPack } from '../../catalog/catalogTypes';
 import { AppText, formatByteCount, Spinner, TextAction } from '../../components';
@@ -51,6 +52,7 @@ function PurchaseRow({
           label="Retry"
           aria-label={`Retry confirming ${pack.name}`}
           onPress={() => runWhenSignedIn(purchaseService.reconcilePurchases)}
+          style={styles.retryAction}
         />
       </PackStatusRow>
     );
@@ -93,3 +95,5 @@ export function PurchaseControls({ pack, productId }: PurchaseProps): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ retryAction: { alignItems: 'flex-end' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PageFooter } from '../../components';
 import type { RestoreStatus } from '../../purchases/PurchaseService';
@@ -17,15 +17,23 @@ const STATUS_MESSAGES: Partial<Record<RestoreStatus, string>> = {
 export function RestoreFooter(): ReactElement {
   const { purchaseService } = useRuntime();
   const status = useStore(purchaseService.store, state => state.restoreStatus);
+  // The outcome of a restore is shown until the user leaves the Store.
+  const [hasRequestedRestore, setHasRequestedRestore] = useState(status === 'restoring');
   const runWhenSignedIn = useSignInGuard();
+
+  function restorePurchases(): void {
+    setHasRequestedRestore(true);
+    runWhenSignedIn(() => purchaseService.restorePurchases());
+  }
+
   return (
     <PageFooter
       primaryAction={{
         label: 'Restore purchases',
-        onPress: () => runWhenSignedIn(() => purchaseService.restorePurchases()),
+        onPress: restorePurchases,
       }}
       isBusy={status === 'restoring'}
-      message={STATUS_MESSAGES[status]}
+      message={hasRequestedRestore ? STATUS_MESSAGES[status] : null}
     />
   );
 }

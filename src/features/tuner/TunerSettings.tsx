@@ -4,7 +4,7 @@ import { FormRow, FormSection, SegmentedControl, Stepper } from '../../component
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SETTING_RANGES, TUNER_KEYS } from '../../settings/appSettings';
 
-const KEY_OPTIONS = TUNER_KEYS.map(value => ({ value, label: value.replace('b', ' flat') }));
+const KEY_OPTIONS = TUNER_KEYS.map(value => ({ value, label: value.replace('b', '-flat') }));
 
 export function TunerSettings(): ReactElement {
   const { settings } = useRuntime();
