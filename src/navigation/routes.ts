@@ -19,7 +19,8 @@ export type RootStackParamList = {
   SoundPicker: { slotTarget: SlotTarget };
   /** With `slotTarget`, saving fills that slot and returns to the Setup Editor. */
   SoundEditor: ({ soundId: string } | { presetId: string }) & { slotTarget?: SlotTarget };
-  Pack: { packId: string };
+  /** With `slotTarget`, a sound chosen on the page fills that slot. */
+  Pack: { packId: string; slotTarget?: SlotTarget };
   SetupEditor: { setupId: string };
   LiveMode: { setupId: string; slotIndex?: number };
   /** Sign-in, sign-up and password reset. Success returns to the previous screen. */

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
+import type { CatalogSound } from '../catalog/catalogTypes';
 import type { Database, Transaction } from '../database/Database';
 import type { DocumentCollection } from '../sync/DocumentCollection';
 import type { SoundSettings } from '../synth/soundSettings';
@@ -24,6 +25,18 @@ export class PresetLibrary {
 
   async createPreset(draft: PresetDraft, transaction?: Transaction): Promise<Preset> {
     return this.writePreset(createUuid(), draft, transaction);
+  }
+
+  /** Returns the preset that is an unedited copy of `sound`, which it creates if there is none. */
+  async findOrCreatePreset(sound: CatalogSound, settings: SoundSettings): Promise<Preset> {
+    const uneditedCopy = [...this.getPresets().values()].find(
+      preset =>
+        preset.baseSoundId === sound.id &&
+        preset.name.startsWith(sound.name) &&
+        areSettingsEqual(preset, settings),
+    );
+    const name = this.suggestName(sound.name);
+    return uneditedCopy ?? this.createPreset({ ...settings, name, baseSoundId: sound.id });
   }
 
   /**

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState, Page } from '../components';
 import { PackPage } from '../features/packs/PackPage';
+import { EmptyStateDrawing } from '../features/soundDrawing';
 import type { RootScreenProps } from '../navigation/routes';
 import { useRuntime } from '../runtime/RuntimeContext';
 
@@ -11,11 +12,12 @@ export function PackScreen({ navigation, route }: RootScreenProps<'Pack'>): Reac
     return (
       <Page>
         <EmptyState
+          drawing={<EmptyStateDrawing />}
           title="This pack is no longer available"
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       </Page>
     );
   }
-  return <PackPage pack={pack} onBack={navigation.goBack} />;
+  return <PackPage pack={pack} slotTarget={route.params.slotTarget} onBack={navigation.goBack} />;
 }

@@ -11,6 +11,9 @@ export function SetupEditorScreen({
     <SetupEditor
       setupId={setupId}
       onBack={() => navigation.goBack()}
+      onEditSound={(presetId, slotTarget) =>
+        navigation.navigate('SoundEditor', { presetId, slotTarget })
+      }
       onChooseSound={slotTarget => navigation.navigate('SoundPicker', { slotTarget })}
       onPlay={() => navigation.navigate('LiveMode', { setupId })}
     />

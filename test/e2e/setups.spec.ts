@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { openSetupEditor, seedSetup } from './support/setups';
-import { fillName, openSoundsSection, pressSlider, searchSounds } from './support/sounds';
+import {
+  fillName,
+  openSegment,
+  openSoundsSection,
+  pressSlider,
+  searchSounds,
+  waitForCatalog,
+} from './support/sounds';
 
 async function openThreeSlotSetup(phone: Phone) {
   await phone.launch();
@@ -80,10 +87,35 @@ test('with an empty library, choosing a sound leads to the browser and back', as
   await phone.tapButton('Add slot');
   await searchSounds(phone, 'pure sine');
   await phone.tapButton(/^Pure Sine/);
-  await phone.tapButton('Add to library');
-  await phone.tapButton('Save');
+  await phone.tapButton('Use in slot 1');
 
   await expect(getSlotRow(phone, 1, 'Pure Sine')).toBeVisible();
+});
+
+test('a sound from a pack that is downloaded on the way fills the slot', async ({ phone }) => {
+  await openThreeSlotSetup(phone);
+  await waitForCatalog(phone);
+  await phone.tapButton('Add slot');
+  await openSegment(phone, 'Browse');
+  await searchSounds(phone, 'grand piano');
+  await phone.tapButton('Grand Piano, not downloaded');
+  await phone.tapButton('Get pack');
+  await phone.tapButton('Download Stage Essentials');
+
+  await phone.tapButton('Use in slot 4');
+
+  await expect(getSlotRow(phone, 4, 'Grand Piano')).toBeVisible();
+});
+
+test('Save as new, in the editor of a slot, puts the copy in that slot', async ({ phone }) => {
+  await openThreeSlotSetup(phone);
+  await getSlotRow(phone, 2, 'Organ').click();
+  await phone.tapButton('Edit sound');
+
+  await phone.tapButton('Save as new');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+
+  await expect(getSlotRow(phone, 2, 'Organ copy')).toBeVisible();
 });
 
 test('deleting a preset names its setup, and empties the slot', async ({ phone }) => {

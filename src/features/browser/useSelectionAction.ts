@@ -7,6 +7,7 @@ import { isPreset, type ResolvedSound, type SoundOrPreset } from '../../presets/
 import type { SelectionState } from '../../presets/SoundSelection';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { SlotTarget } from '../../setups/liveSetup';
+import type { SoundSettings } from '../../synth/soundSettings';
 
 export interface SelectionContext {
   /** The setup slot for which the user is choosing a sound. */
@@ -23,18 +24,19 @@ interface SelectionAction {
 /** Returns the next step for the selected sound. */
 export function useSelectionAction(
   item: SoundOrPreset,
-  { availability, pack }: ResolvedSound,
+  { availability, pack, engineParams }: ResolvedSound,
   status: SelectionState['status'],
   { slotTarget, openPackId }: SelectionContext,
 ): SelectionAction {
-  const { setupLibrary, soundSelection } = useRuntime();
+  const { presetLibrary, setupLibrary, soundSelection } = useRuntime();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const [fillStatus, setFillStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
 
-  async function fillSlot(target: SlotTarget): Promise<void> {
+  async function fillSlot(target: SlotTarget, settings: SoundSettings): Promise<void> {
     setFillStatus('saving');
     try {
-      await setupLibrary.fillSlot(target, item.id);
+      const preset = isPreset(item) ? item : await presetLibrary.findOrCreatePreset(item, settings);
+      await setupLibrary.fillSlot(target, preset.id);
       navigation.popTo('SetupEditor', { setupId: target.setupId });
     } catch {
       setFillStatus('failed');
@@ -48,20 +50,20 @@ export function useSelectionAction(
     if (availability !== 'available') {
       const label = availability === 'notOwned' ? 'Unlock' : 'Get pack';
       return pack && pack.id !== openPackId
-        ? { label, onPress: () => navigation.navigate('Pack', { packId: pack.id }) }
+        ? { label, onPress: () => navigation.navigate('Pack', { packId: pack.id, slotTarget }) }
         : null;
-    }
-    if (!isPreset(item)) {
-      return {
-        label: 'Add to library',
-        onPress: () => navigation.navigate('SoundEditor', { soundId: item.id, slotTarget }),
-      };
     }
     if (slotTarget) {
       return {
         label: `Use in slot ${slotTarget.slotIndex + 1}`,
-        onPress: () => fillSlot(slotTarget),
+        onPress: () => fillSlot(slotTarget, engineParams),
         isDisabled: fillStatus === 'saving',
+      };
+    }
+    if (!isPreset(item)) {
+      return {
+        label: 'Add to library',
+        onPress: () => navigation.navigate('SoundEditor', { soundId: item.id }),
       };
     }
     return {

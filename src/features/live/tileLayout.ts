@@ -80,3 +80,18 @@ export function computeTileMetrics({ width, height }: TileSize): TileMetrics {
     drawingSize: drawingSize >= MIN_DRAWING_SIZE ? drawingSize : 0,
   };
 }
+
+/** An upper estimate of a character's mean width in the display font, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.56;
+
+/**
+ * Text wrapping breaks a first word that is wider than `lineWidth`. Such a name is split after that
+ * word, so that each part can be truncated on its own line. Returns null for any other name.
+ */
+export function splitTileName(name: string, lineWidth: number, fontSize: number): string[] | null {
+  const [firstWord, ...otherWords] = name.split(' ');
+  if (firstWord.length * fontSize * CHARACTER_WIDTH_RATIO <= lineWidth) {
+    return null;
+  }
+  return otherWords.length > 0 ? [firstWord, otherWords.join(' ')] : [firstWord];
+}

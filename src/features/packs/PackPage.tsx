@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { LOCKED_PREVIEW_MS } from '../../presets/SoundSelection';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SlotTarget } from '../../setups/liveSetup';
 import { spacing } from '../../theme';
 import { SelectionFooter } from '../browser/SelectionFooter';
 import { SoundGrid } from '../browser/SoundGrid';
@@ -22,7 +23,13 @@ import { PackControls } from './PackControls';
 import { PackDrawing } from './PackDrawing';
 import { useIsPackOwned, usePackSounds } from './packHooks';
 
-export function PackPage({ pack, onBack }: { pack: SoundPack; onBack: () => void }): ReactElement {
+interface PackPageProps {
+  pack: SoundPack;
+  slotTarget?: SlotTarget;
+  onBack: () => void;
+}
+
+export function PackPage({ pack, slotTarget, onBack }: PackPageProps): ReactElement {
   const { soundSelection } = useRuntime();
   const sounds = usePackSounds(pack.id);
   const isOwned = useIsPackOwned(pack);
@@ -67,7 +74,7 @@ export function PackPage({ pack, onBack }: { pack: SoundPack; onBack: () => void
           onBack={onBack}
         />
       }
-      footer={hasSelectedSound && <SelectionFooter openPackId={pack.id} />}
+      footer={hasSelectedSound && <SelectionFooter openPackId={pack.id} slotTarget={slotTarget} />}
     >
       <SoundGrid
         items={sounds}

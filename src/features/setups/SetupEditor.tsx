@@ -1,10 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState, NameDialog, Page, PageFooter, PageHeader, Spinner } from '../../components';
+import {
+  DeferredMount,
+  EmptyState,
+  LoadingState,
+  NameDialog,
+  Page,
+  PageFooter,
+  PageHeader,
+} from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { MAX_SLOT_COUNT, type SlotTarget } from '../../setups/liveSetup';
-import { useIsCompactLayout } from '../../theme';
-import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { EmptyStateDrawing } from '../soundDrawing';
 import { SlotList } from './SlotList';
 import { SlotMap } from './SlotMap';
 import { UNPLAYABLE_SETUP_MESSAGE, useIsSetupPlayable, useSetupPresets } from './useSetupPresets';
@@ -12,6 +19,7 @@ import { UNPLAYABLE_SETUP_MESSAGE, useIsSetupPlayable, useSetupPresets } from '.
 interface SetupEditorProps {
   setupId: string;
   onBack: () => void;
+  onEditSound: (presetId: string, slotTarget: SlotTarget) => void;
   onChooseSound: (slotTarget: SlotTarget) => void;
   onPlay: () => void;
 }
@@ -19,11 +27,11 @@ interface SetupEditorProps {
 export function SetupEditor({
   setupId,
   onBack,
+  onEditSound,
   onChooseSound,
   onPlay,
 }: SetupEditorProps): ReactElement {
   const { setupCollection, setupLibrary } = useRuntime();
-  const isCompact = useIsCompactLayout();
   const isLoading = useStore(setupCollection.store, state => state.status === 'loading');
   const setup = useStore(setupCollection.store, state => state.documents.get(setupId));
   const filledSlots = useSetupPresets(setup).map(Boolean);
@@ -34,9 +42,10 @@ export function SetupEditor({
     return (
       <Page>
         {isLoading ? (
-          <Spinner label="Loading setup" />
+          <LoadingState label="Loading setup" />
         ) : (
           <EmptyState
+            drawing={<EmptyStateDrawing />}
             title="This setup is no longer here"
             message="It may have been deleted on another phone."
             action={{ label: 'Back to setups', onPress: onBack }}
@@ -74,10 +83,12 @@ export function SetupEditor({
       }
     >
       {hasSlots ? (
-        <SlotList setup={setup} onChooseSound={onChooseSound} />
+        <DeferredMount>
+          <SlotList setup={setup} onEditSound={onEditSound} onChooseSound={onChooseSound} />
+        </DeferredMount>
       ) : (
         <EmptyState
-          drawing={<CurveImage curve={LOGO_CURVE} size={isCompact ? 96 : 150} isMuted />}
+          drawing={<EmptyStateDrawing />}
           title="Choose the first sound"
           message="Each slot holds a sound with its own volume and transpose."
           action={{

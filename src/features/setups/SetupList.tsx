@@ -2,13 +2,14 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import {
+  DeferredMount,
   EmptyState,
   formatCount,
+  LoadingState,
   NameDialog,
   Page,
   PageFooter,
   PageHeader,
-  Spinner,
 } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { sortSetups, type LiveSetup } from '../../setups/liveSetup';
@@ -29,13 +30,14 @@ interface SetupListProps {
 function SetupListPlaceholder({ onCreate }: { onCreate: () => void }): ReactElement {
   const { setupCollection } = useRuntime();
   const status = useStore(setupCollection.store, state => state.status);
-  const isCompact = useIsCompactLayout();
+  const drawing = <SlotMap filledSlots={[false]} size={useIsCompactLayout() ? 84 : 124} />;
   if (status === 'loading') {
-    return <Spinner label="Loading setups" />;
+    return <LoadingState label="Loading setups" />;
   }
   if (status === 'failed') {
     return (
       <EmptyState
+        drawing={drawing}
         title="Your setups could not be read"
         message="Nothing has been deleted."
         action={{ label: 'Try again', onPress: () => setupCollection.load() }}
@@ -44,7 +46,7 @@ function SetupListPlaceholder({ onCreate }: { onCreate: () => void }): ReactElem
   }
   return (
     <EmptyState
-      drawing={<SlotMap filledSlots={[false]} size={isCompact ? 84 : 124} />}
+      drawing={drawing}
       title="No setups yet"
       message="Line up the sounds for a gig, then switch between them by hand or foot."
       action={{ label: 'Create a setup', onPress: onCreate }}
@@ -55,6 +57,7 @@ function SetupListPlaceholder({ onCreate }: { onCreate: () => void }): ReactElem
 export function SetupList({ onEdit, onPlay }: SetupListProps): ReactElement {
   const { settings, setupCollection, setupLibrary } = useRuntime();
   const documents = useStore(setupCollection.store, state => state.documents);
+  const isLoaded = useStore(setupCollection.store, state => state.status === 'ready');
   const lastSetupId = useStore(settings.store, state => state.lastSetupId);
   const [isNaming, setIsNaming] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -91,26 +94,32 @@ export function SetupList({ onEdit, onPlay }: SetupListProps): ReactElement {
           renderDrawing={size => <CurveImage curve={LOGO_CURVE} size={size} />}
           overline="Live"
           title="Setups"
-          status={formatCount(setups.length, 'setup')}
+          status={isLoaded ? formatCount(setups.length, 'setup') : undefined}
         />
       }
       footer={setups.length > 0 && footer}
     >
-      <FlatList
-        data={setups}
-        extraData={lastSetupId}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <SetupRow
-            setup={item}
-            isLastPlayed={item.id === lastSetupId}
-            onOpen={openSetup}
-            onShowMenu={showMenu}
-          />
-        )}
-        ListHeaderComponent={<ResumeBanner onResume={onPlay} />}
-        ListEmptyComponent={<SetupListPlaceholder onCreate={createAction.onPress} />}
-      />
+      <DeferredMount>
+        <FlatList
+          data={setups}
+          extraData={lastSetupId}
+          // The defaults mount 21 screens of rows, 10 rows a task.
+          windowSize={5}
+          maxToRenderPerBatch={2}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <SetupRow
+              setup={item}
+              isLastPlayed={item.id === lastSetupId}
+              onOpen={openSetup}
+              onPlay={onPlay}
+              onShowMenu={showMenu}
+            />
+          )}
+          ListHeaderComponent={<ResumeBanner onResume={onPlay} />}
+          ListEmptyComponent={<SetupListPlaceholder onCreate={createAction.onPress} />}
+        />
+      </DeferredMount>
       {hasSaveFailed && <SaveFailureDialog onDismiss={() => setHasSaveFailed(false)} />}
       {isNaming && (
         <NameDialog

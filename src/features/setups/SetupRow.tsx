@@ -1,15 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, formatCount, IconButton, Touchable } from '../../components';
+import { AppText, formatCount, IconButton, TextAction, Touchable } from '../../components';
 import type { LiveSetup } from '../../setups/liveSetup';
 import { layout, spacing, useColors, useIsCompactLayout } from '../../theme';
 import { SlotMap } from './SlotMap';
-import { useSetupPresets } from './useSetupPresets';
+import { useIsSetupPlayable, useSetupPresets } from './useSetupPresets';
 
 interface SetupRowProps {
   setup: LiveSetup;
   isLastPlayed: boolean;
   onOpen: (setup: LiveSetup) => void;
+  onPlay: (setupId: string) => void;
   onShowMenu: (setup: LiveSetup) => void;
 }
 
@@ -17,17 +18,19 @@ export const SetupRow = memo(function SetupRowView({
   setup,
   isLastPlayed,
   onOpen,
+  onPlay,
   onShowMenu,
 }: SetupRowProps): ReactElement {
   const colors = useColors();
   const isCompact = useIsCompactLayout();
   const presets = useSetupPresets(setup);
+  const isPlayable = useIsSetupPlayable(setup);
   const presetNames = presets.flatMap(preset => preset?.name ?? []);
-  const summary = formatCount(presetNames.length, 'sound') + (isLastPlayed ? ' · last played' : '');
+  const soundCountText = formatCount(presetNames.length, 'sound');
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${setup.name}, ${summary}`}
+        aria-label={`${setup.name}, ${soundCountText}${isLastPlayed ? ', last played' : ''}`}
         onPress={() => onOpen(setup)}
         style={styles.content}
       >
@@ -38,7 +41,7 @@ export const SetupRow = memo(function SetupRowView({
             { borderColor: colors.divider },
           ]}
         >
-          <SlotMap filledSlots={presets.map(Boolean)} size={46} />
+          <SlotMap filledSlots={presets.map(Boolean)} size={isCompact ? 46 : 64} />
         </View>
         <View style={styles.text}>
           <AppText variant="subheading" numberOfLines={1}>
@@ -50,22 +53,32 @@ export const SetupRow = memo(function SetupRowView({
             </AppText>
           )}
           <AppText variant="label" tone="secondary">
-            {summary}
+            {isLastPlayed ? 'Last played' : soundCountText}
           </AppText>
         </View>
       </Touchable>
-      <IconButton
-        icon="more"
-        label={`Actions for ${setup.name}`}
-        onPress={() => onShowMenu(setup)}
-        style={styles.menuButton}
-      />
+      <View>
+        <IconButton
+          icon="more"
+          label={`Actions for ${setup.name}`}
+          onPress={() => onShowMenu(setup)}
+          style={styles.action}
+        />
+        <TextAction
+          label="Play"
+          aria-label={`Play ${setup.name}`}
+          trailingIcon="chevronRight"
+          isDisabled={!isPlayable}
+          onPress={() => onPlay(setup.id)}
+          style={styles.action}
+        />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginBottom: spacing.lg },
+  row: { flexDirection: 'row', marginBottom: spacing.md },
   content: { flex: 1, flexDirection: 'row' },
   drawing: {
     width: layout.formRuleOffset + layout.ruleWidth,
@@ -75,6 +88,6 @@ const styles = StyleSheet.create({
     borderRightWidth: layout.ruleWidth,
   },
   compactDrawing: { width: 67 },
-  text: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 13, minHeight: 64 },
-  menuButton: { alignItems: 'flex-end', marginLeft: -spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 13, paddingRight: spacing.xs },
+  action: { alignItems: 'flex-end' },
 });

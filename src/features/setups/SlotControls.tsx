@@ -13,6 +13,7 @@ import { PARAMETERS } from '../../synth/parameters';
 export interface SlotControlsProps {
   slot: LiveSlot;
   onChange: (changes: Partial<LiveSlot>) => void;
+  onEditSound: () => void;
   onChooseSound: () => void;
   onRemove: () => void;
 }
@@ -20,6 +21,7 @@ export interface SlotControlsProps {
 export function SlotControls({
   slot,
   onChange,
+  onEditSound,
   onChooseSound,
   onRemove,
 }: SlotControlsProps): ReactElement {
@@ -43,6 +45,7 @@ export function SlotControls({
       </FormRow>
       <FormRow>
         <ActionGroup>
+          <TextAction label="Edit" aria-label="Edit sound" onPress={onEditSound} />
           <TextAction label="Change" onPress={onChooseSound} />
           <TextAction label="Remove" onPress={onRemove} />
         </ActionGroup>

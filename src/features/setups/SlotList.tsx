@@ -18,20 +18,21 @@ import { useKeyedSlots } from './useKeyedSlots';
 
 interface SlotListProps {
   setup: LiveSetup;
+  onEditSound: (presetId: string, slotTarget: SlotTarget) => void;
   onChooseSound: (slotTarget: SlotTarget) => void;
 }
 
 /** Every edit is stored as it is made. */
-export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement {
+export function SlotList({ setup, onEditSound, onChooseSound }: SlotListProps): ReactElement {
   const { platform, setupLibrary } = useRuntime();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { rows, applyEdit } = useKeyedSlots(setup.slots, () => setHasSaveFailed(true));
 
-  function chooseSound(slotIndex: number): void {
+  function getSlotTarget(slotIndex: number): SlotTarget {
     const replacedPresetId = rows[slotIndex]?.slot.presetId ?? null;
-    onChooseSound({ setupId: setup.id, slotIndex, replacedPresetId });
+    return { setupId: setup.id, slotIndex, replacedPresetId };
   }
 
   function moveSlot(fromIndex: number, toIndex: number): void {
@@ -86,7 +87,8 @@ export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement 
             onToggle={() => setExpandedKey(key === expandedKey ? null : key)}
             onMove={toIndex => moveSlot(index, toIndex)}
             onChange={changes => updateSlot(index, changes)}
-            onChooseSound={() => chooseSound(index)}
+            onEditSound={() => slot.presetId && onEditSound(slot.presetId, getSlotTarget(index))}
+            onChooseSound={() => onChooseSound(getSlotTarget(index))}
             onRemove={() => removeSlot(index)}
           />
         )}
@@ -97,7 +99,7 @@ export function SlotList({ setup, onChooseSound }: SlotListProps): ReactElement 
             <TextAction
               label="Add slot"
               leadingIcon="plus"
-              onPress={() => chooseSound(rows.length)}
+              onPress={() => onChooseSound(getSlotTarget(rows.length))}
             />
           ) : (
             <AppText variant="caption" tone="secondary">

@@ -97,13 +97,13 @@ export function SlotRow({
           </View>
           <View style={styles.text}>
             <AppText
-              variant="subheading"
+              variant={isCompact && !preset ? 'tileTitle' : 'subheading'}
               tone={preset && !unavailableReason ? 'primary' : 'secondary'}
               numberOfLines={preset ? 1 : 2}
             >
               {name}
             </AppText>
-            <AppText variant={unavailableReason ? 'caption' : 'label'} tone="secondary">
+            <AppText variant={preset && !unavailableReason ? 'label' : 'caption'} tone="secondary">
               {unavailableReason ?? summary}
             </AppText>
           </View>
@@ -128,7 +128,7 @@ export function SlotRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', minHeight: ROW_HEIGHT },
   leading: {
     width: layout.formRuleOffset + layout.ruleWidth,
@@ -147,6 +147,11 @@ const styles = StyleSheet.create({
     borderStyle: 'dotted',
   },
   text: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 13, paddingVertical: spacing.xs },
-  removeButton: { marginRight: -spacing.sm },
-  handle: { width: 44, height: ROW_HEIGHT, alignItems: 'flex-end', justifyContent: 'center' },
+  removeButton: { alignItems: 'flex-end', marginLeft: -spacing.lg },
+  handle: {
+    width: layout.touchTarget,
+    height: ROW_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

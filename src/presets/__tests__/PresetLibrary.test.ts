@@ -34,6 +34,24 @@ describe('saving', () => {
     expect((await launchLibrary()).listPresets()).toEqual([]);
   });
 
+  test('reuses the unedited copy of a catalogue sound', async () => {
+    const { presetLibrary } = await launchLibrary();
+    const firstCopy = await presetLibrary.findOrCreatePreset(buildSound(), DEFAULT_SETTINGS);
+
+    const secondCopy = await presetLibrary.findOrCreatePreset(buildSound(), DEFAULT_SETTINGS);
+
+    expect(secondCopy.id).toBe(firstCopy.id);
+  });
+
+  test('does not reuse an edited copy of a catalogue sound', async () => {
+    const { presetLibrary } = await launchLibrary();
+    await presetLibrary.createPreset(buildDraft({ name: buildSound().name, filter: DARK_FILTER }));
+
+    const copy = await presetLibrary.findOrCreatePreset(buildSound(), DEFAULT_SETTINGS);
+
+    expect(copy.filter).toEqual(DEFAULT_SETTINGS.filter);
+  });
+
   test('keeps a preset after a restart', async () => {
     const { phone, presetLibrary } = await launchLibrary();
     const preset = await presetLibrary.createPreset(buildDraft({ filter: DARK_FILTER }));

@@ -1,4 +1,4 @@
-import { computeTileSize, TILE_GAP } from '../tileLayout';
+import { computeTileSize, splitTileName, TILE_GAP } from '../tileLayout';
 
 const AREAS = [
   { width: 288, height: 248 },
@@ -18,4 +18,12 @@ test.each(AREAS)('fits 1 to 16 tiles in $width × $height', area => {
 
 test('uses two columns for six tiles in portrait', () => {
   expect(computeTileSize(6, AREAS[1]).width).toBe(175);
+});
+
+test.each([
+  ['Dark Pad', null],
+  ['Drawbar 888 Slow', ['Drawbar', '888 Slow']],
+  ['Glockenspiel', ['Glockenspiel']],
+])('splits "%s" only after a first word that is wider than the line', (name, expectedLines) => {
+  expect(splitTileName(name, 46, 13)).toEqual(expectedLines);
 });
