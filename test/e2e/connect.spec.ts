@@ -1,31 +1,7 @@
-import type { Page } from '@playwright/test';
-import { measureFrequency } from '../audioEngine/spectrum';
-import { getCents, getPeak } from '../audioEngine/analysis';
 import { expect, test } from './support/fixtures';
 import { connectInstrument } from './support/instruments';
+import { expectOutputFrequency, expectSilence } from './support/output';
 import type { Phone } from './support/Phone';
-
-const SILENCE_PEAK = 1e-4;
-
-async function readOutput(page: Page) {
-  const output = await page.evaluate(() => window.preview!.platform.audio.readOutput());
-  return { samples: Float32Array.from(output.samples), sampleRate: output.sampleRate };
-}
-
-async function expectOutputFrequency(page: Page, expectedHz: number) {
-  await expect
-    .poll(async () => {
-      const { samples, sampleRate } = await readOutput(page);
-      return Math.abs(getCents(measureFrequency(samples, sampleRate), expectedHz));
-    })
-    .toBeLessThan(1);
-}
-
-async function expectSilence(page: Page) {
-  await expect
-    .poll(async () => getPeak((await readOutput(page)).samples))
-    .toBeLessThan(SILENCE_PEAK);
-}
 
 async function launchWithSine(phone: Phone) {
   await phone.launch();

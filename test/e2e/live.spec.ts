@@ -92,11 +92,11 @@ test('acceptance 7: a held note rings through a slot switch without a click', as
   expect(Math.max(...windows.map(getLargestStep))).toBeLessThan(maximumStep);
 });
 
-for (const outageSeconds of [3, 29]) {
-  test(`acceptance 8: Live Mode reconnects when Bluetooth returns after ${outageSeconds} s`, async ({
-    phone,
-    page,
-  }) => {
+for (const [title, outageSeconds] of [
+  ['acceptance 8: Live Mode reconnects when Bluetooth returns within 30 s', 29],
+  ['Live Mode reconnects after a short Bluetooth outage', 3],
+] as const) {
+  test(title, async ({ phone, page }) => {
     await startPerformance(phone);
     await getTile(phone, 3).click();
     await pressKey(page, A4);

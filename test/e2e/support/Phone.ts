@@ -19,7 +19,13 @@ export class Phone {
   }
 
   /** Starts the app. A second call is a restart: stored data stays, and the stand-ins are new. */
-  async launch({ configurePlatform, isFirstLaunch, apiUrl = API_URL }: LaunchOptions = {}) {
+  async launch(options: LaunchOptions = {}) {
+    await this.loadPage(options);
+    await this.page.waitForFunction(() => window.preview !== undefined);
+  }
+
+  /** Like `launch`, without waiting for the runtime. */
+  async loadPage({ configurePlatform, isFirstLaunch, apiUrl = API_URL }: LaunchOptions) {
     await this.page.addInitScript(`window.configurePlatform = ${configurePlatform};`);
     if (!isFirstLaunch) {
       await this.page.addInitScript(() => {
@@ -27,7 +33,6 @@ export class Phone {
       });
     }
     await this.page.goto(`${PREVIEW_URL}/phone.html?api=${apiUrl}`);
-    await this.page.waitForFunction(() => window.preview !== undefined);
   }
 
   openTab(name: 'Connect' | 'Sounds' | 'Live' | 'Tools' | 'Account') {
