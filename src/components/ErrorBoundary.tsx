@@ -7,6 +7,7 @@ import { PageFooter } from './PageFooter';
 interface ErrorBoundaryProps {
   /** Adds a "Go back" action, for a screen that has no tab bar to leave by. */
   onLeave?: () => void;
+  pageVariant?: 'tab' | 'stack';
   children: ReactNode;
 }
 
@@ -26,7 +27,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     if (!this.state.hasError) {
       return this.props.children;
     }
-    const { onLeave } = this.props;
+    const { onLeave, pageVariant } = this.props;
     const footer = (
       <PageFooter
         primaryAction={{ label: 'Try again', onPress: () => this.setState({ hasError: false }) }}
@@ -34,7 +35,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
       />
     );
     return (
-      <Page footer={footer}>
+      <Page variant={pageVariant} footer={footer}>
         <EmptyState
           drawing={<Icon name="sounds" size={48} tone="secondary" />}
           title="This screen ran into a problem"

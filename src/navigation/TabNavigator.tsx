@@ -7,7 +7,7 @@ import { LiveSetupsScreen } from '../screens/LiveSetupsScreen';
 import { SoundsScreen } from '../screens/SoundsScreen';
 import { ToolsScreen } from '../screens/ToolsScreen';
 import type { TabParamList } from './routes';
-import { renderScreenLayout } from './screenLayout';
+import { renderTabLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -23,7 +23,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       initialRouteName={canResume ? 'Live' : 'Connect'}
       tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
+      screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Connect" component={ConnectScreen} />

@@ -14,3 +14,7 @@ export function renderScreenLayout({ children, navigation }: ScreenLayoutProps):
     </ErrorBoundary>
   );
 }
+
+export function renderTabLayout({ children }: Pick<ScreenLayoutProps, 'children'>): ReactElement {
+  return <ErrorBoundary pageVariant="tab">{children}</ErrorBoundary>;
+}

@@ -83,7 +83,7 @@ describe('tuner', () => {
     await renderTools();
     await playTone(440);
 
-    await pressControl('radio', 'E flat');
+    await pressControl('radio', 'E-flat');
 
     expect(screen.getByLabelText('F sharp 5')).toBeOnTheScreen();
   });

@@ -157,12 +157,11 @@ describe('choosing a sound for a slot', () => {
     expect(getSlots()).toMatchObject([remoteSlot, { presetId: preset.id }]);
   });
 
-  test('fills the slot with a catalogue sound once it is saved', async () => {
+  test('saves a catalogue sound to the library, and fills the slot with it', async () => {
     const app = await renderSoundScreens();
     const getSlots = await openPicker(app);
 
-    await pressControl('Add to library');
-    await pressControl('Save');
+    await pressControl('Use in slot 1');
 
     expect(getSlots()).toMatchObject([{ presetId: app.listPresets()[0].id }]);
     expect(app.navigation.getCurrentRoute()?.name).toBe('SetupEditor');
