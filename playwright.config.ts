@@ -20,7 +20,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      // One test captures many scenes.
+      timeout: 300000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: [
     {

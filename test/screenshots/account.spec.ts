@@ -6,8 +6,8 @@ import {
   signIn,
   submitSignIn,
 } from '../e2e/support/accounts';
-import { expect, test } from '../e2e/support/fixtures';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 const DRAWING_DURATION_MS = 1200;
 

@@ -1,6 +1,6 @@
-import { expect, test } from '../e2e/support/fixtures';
 import { connectInstrument, tapInstrument } from '../e2e/support/instruments';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 test('searching', async ({ phone, page }) => {
   await phone.launch({

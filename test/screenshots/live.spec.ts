@@ -1,7 +1,7 @@
-import { expect, test } from '../e2e/support/fixtures';
 import { connectInstrument } from '../e2e/support/instruments';
 import { getTile, openLiveMode, openSetupEditor, seedSetup } from '../e2e/support/setups';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 const SETUP_NAME = 'Friday, first set';
 const SLOTS = [
@@ -33,8 +33,6 @@ const FULL_SLOTS = [
   'Encore Organ',
 ].map((name, index) => ({ name, soundId: index === 10 ? 'not-in-catalog' : undefined }));
 const LANDSCAPE = { includesLandscape: true };
-
-test.describe.configure({ timeout: 300_000 });
 
 test('live setups', async ({ phone, page }) => {
   await phone.launch();
@@ -68,6 +66,10 @@ test('live setups', async ({ phone, page }) => {
     }),
   );
   await captureScene(page, 'setups-failed');
+  await page.evaluate(() =>
+    window.preview!.runtime.setupCollection.store.setState({ status: 'loading' }),
+  );
+  await captureScene(page, 'setups-loading');
 });
 
 test('setup editor', async ({ phone, page }) => {
@@ -80,12 +82,25 @@ test('setup editor', async ({ phone, page }) => {
   await phone.tapButton('Live');
   await openSetupEditor(phone, LONG_SETUP_NAME);
   await captureScene(page, 'setup-editor-full');
-  await phone.getText('A setup holds up to').scrollIntoViewIfNeeded();
-  await captureScene(page, 'setup-editor-full-end');
+  await captureScene(page, 'setup-editor-full-end', {
+    scrollTarget: phone.getText('A setup holds up to'),
+  });
   await phone.tapButton('Live');
   await seedSetup(phone, 'Borrowed sounds', [FULL_SLOTS[10], null]);
   await openSetupEditor(phone, 'Borrowed sounds');
   await captureScene(page, 'setup-editor-unplayable');
+
+  await page.evaluate(() => {
+    window.preview!.runtime.setupLibrary.removeSlot = () => Promise.reject(new Error('disk full'));
+  });
+  await phone.tapButton('Remove slot 2');
+  await captureScene(page, 'setup-editor-save-failed');
+  await phone.tapButton('OK');
+
+  await page.evaluate(() =>
+    window.preview!.runtime.setupCollection.store.setState({ documents: new Map() }),
+  );
+  await captureScene(page, 'setup-editor-deleted');
 });
 
 test('live mode', async ({ phone, page }) => {
@@ -96,8 +111,8 @@ test('live mode', async ({ phone, page }) => {
   await getTile(phone, 2).click();
   await page.evaluate(() => {
     const { platform, runtime } = window.preview!;
-    runtime.liveSession.commitQuickControl('cutoffHz', 2400);
-    runtime.liveSession.commitQuickControl('reverbWet', 0.35);
+    runtime.liveSession.setQuickControl('cutoffHz', 2400);
+    runtime.liveSession.setQuickControl('reverbWet', 0.35);
     platform.bluetooth.violin.pressKey(57);
   });
   await captureScene(page, 'live-mode', LANDSCAPE);

@@ -1,8 +1,8 @@
-import { expect, test } from '../e2e/support/fixtures';
 import { connectInstrument } from '../e2e/support/instruments';
 import type { Phone } from '../e2e/support/Phone';
 import {
   fillName,
+  listPresets,
   openPianoPack,
   openSegment,
   openSoundsSection,
@@ -11,6 +11,7 @@ import {
   waitForCatalog,
 } from '../e2e/support/sounds';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 const LONG_NAME = 'Second chorus, with the long swelling pad';
 
@@ -49,9 +50,6 @@ async function launchWithPresets(phone: Phone) {
   await phone.tapButton('Dark Pad');
 }
 
-// Each test captures several scenes, four times each.
-test.slow();
-
 test('browser', async ({ phone, page }) => {
   await phone.launch();
   await waitForCatalog(phone);
@@ -87,6 +85,27 @@ test('browser', async ({ phone, page }) => {
     .nth(1)
     .click();
   await captureScene(page, 'sounds-browse-offline-connected');
+});
+
+test('browser during a refresh, with a sound for a newer app', async ({ phone, page }) => {
+  await phone.launch();
+  await waitForCatalog(phone);
+  await openSoundsSection(phone, 'Browse');
+  await page.evaluate(() => {
+    const { catalog } = window.preview!.runtime;
+    const sounds = new Map(catalog.store.getState().sounds);
+    const id = 'future-sound';
+    sounds.set(id, {
+      ...sounds.get('grand-piano')!,
+      id,
+      name: 'Granular Piano',
+      engineParams: { schemaVersion: 99 },
+    });
+    catalog.store.setState({ sounds, refreshStatus: 'refreshing' });
+  });
+  await searchSounds(phone, 'gran');
+  await expect(phone.getText('Update app')).toBeVisible();
+  await captureScene(page, 'sounds-browse-refreshing-update-app');
 });
 
 test('library without presets', async ({ phone, page }) => {
@@ -135,11 +154,12 @@ test('editor', async ({ phone, page }) => {
 
   await phone.tapButton('Hide keys');
   await pressSlider(phone, 'Resonance', 0.4);
-  await captureScene(page, 'sounds-editor-filter');
+  await captureScene(page, 'sounds-editor-filter', {
+    scrollTarget: page.getByRole('slider', { name: 'Cutoff', exact: true }),
+  });
 
   await openSegment(phone, 'Effects');
   await phone.tapButton('Add Compressor');
-  await phone.getButton('Remove Compressor').last().scrollIntoViewIfNeeded();
   await captureScene(page, 'sounds-editor-effects');
 
   await openSegment(phone, 'Groove');
@@ -152,6 +172,37 @@ test('editor', async ({ phone, page }) => {
 
   await phone.tapButton('Back');
   await captureScene(page, 'sounds-editor-discard');
+});
+
+test('editor notices', async ({ phone, page }) => {
+  await launchWithPresets(phone);
+  await phone.tapButton('Edit');
+  await page.evaluate(() =>
+    window.preview!.runtime.soundSelection.store.setState({ status: 'failed' }),
+  );
+  await expect(phone.getText('This sound could not be loaded')).toBeVisible();
+  await captureScene(page, 'sounds-editor-load-failed');
+  await phone.tapButton('Try again');
+
+  const { id, baseSoundId } = (await listPresets(phone)).find(({ name }) => name === 'Dark Pad')!;
+  const inventoryState = await page.evaluateHandle(soundId => {
+    const { inventory } = window.preview!.runtime;
+    const state = inventory.getState();
+    const pack = state.packs.get(state.sounds.get(soundId)!.packId)!;
+    inventory.setState({ packs: new Map(state.packs).set(pack.id, { ...pack, free: false }) });
+    return state;
+  }, baseSoundId);
+  await expect(phone.getText('This sound can’t play')).toBeVisible();
+  await captureScene(page, 'sounds-editor-locked');
+  await inventoryState.evaluate(state => window.preview!.runtime.inventory.setState(state));
+
+  await page.evaluate(
+    presetId => window.preview!.runtime.presetLibrary.renamePreset(presetId, 'Darker Pad'),
+    id,
+  );
+  await phone.tapButton('Save');
+  await expect(phone.getText('changed on another phone')).toBeVisible();
+  await captureScene(page, 'sounds-editor-conflict');
 });
 
 test('pack page', async ({ phone, page }) => {

@@ -1,16 +1,21 @@
-import { expect, test } from '../e2e/support/fixtures';
+import type { DownloadJob } from '../../src/packs/downloadStatus';
+import { openSegment } from '../e2e/support/sounds';
 import {
   BUY_CHAMBER,
   buyChamber,
   configureBilling,
+  DOWNLOAD_CHAMBER,
   openStore,
   openStoreSignedIn,
 } from '../e2e/support/store';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 test('prices', async ({ phone, page }) => {
   await phone.launch({
-    configurePlatform: platform => void (platform.billing.connection = 'slow'),
+    configurePlatform: ({ billing }) => {
+      billing.connection = 'slow';
+    },
   });
   await openStore(phone);
   await captureScene(page, 'store-loading-prices');
@@ -32,6 +37,8 @@ test('purchases', async ({ phone, page }) => {
   await phone.tapButton('Restore purchases');
   await expect(phone.getText('Nothing to restore.')).toBeVisible();
   await captureScene(page, 'store-nothing-to-restore');
+  await openSegment(phone, 'My Library');
+  await openSegment(phone, 'Store');
   for (const [purchaseOutcome, message] of [
     ['cancel', 'Purchase cancelled.'],
     ['fail', 'did not go through'],
@@ -39,8 +46,9 @@ test('purchases', async ({ phone, page }) => {
   ]) {
     await configureBilling(phone, { purchaseOutcome });
     await phone.tapButton(BUY_CHAMBER);
-    await phone.getText(message).scrollIntoViewIfNeeded();
-    await captureScene(page, `store-purchase-${purchaseOutcome}`);
+    await captureScene(page, `store-purchase-${purchaseOutcome}`, {
+      scrollTarget: phone.getText(message),
+    });
   }
 });
 
@@ -50,9 +58,9 @@ test('verification', async ({ phone, page }) => {
   await page.route('**/purchases/verify', () => {});
   await phone.tapButton(BUY_CHAMBER);
   await expect(phone.getText('Verifying')).toBeVisible();
-  await captureScene(page, 'store-verifying');
+  await captureScene(page, 'store-verifying', { scrollTarget: phone.getButton(/^Chamber\./) });
   await expect(phone.getText('Paid, but not confirmed yet.')).toBeVisible();
-  await captureScene(page, 'store-unconfirmed');
+  await captureScene(page, 'store-unconfirmed', { scrollTarget: phone.getText('Paid, but') });
 });
 
 test('owned', async ({ phone, page }) => {
@@ -60,5 +68,34 @@ test('owned', async ({ phone, page }) => {
   await buyChamber(phone);
   await phone.tapButton('Restore purchases');
   await expect(phone.getText('Your packs are unlocked.')).toBeVisible();
-  await captureScene(page, 'store-owned');
+  await captureScene(page, 'store-owned', { scrollTarget: phone.getButton(DOWNLOAD_CHAMBER) });
+});
+
+test('downloads', async ({ phone, page }) => {
+  await phone.launch();
+  await openStore(phone);
+  await phone.tapButton('Download Stage Essentials');
+  await expect(phone.getText(/^Downloaded$/)).toBeVisible();
+  await page.evaluate(() => {
+    const { inventory, packDownloads } = window.preview!.runtime;
+    const { packs, installedPacks } = inventory.getState();
+    const [installedPack] = [...packs.values()].filter(pack => installedPacks.has(pack.id));
+    const paidPacks = [...packs.values()].filter(pack => !pack.free && pack.sizeBytes > 0);
+    inventory.setState({
+      packs: new Map(packs).set(installedPack.id, { ...installedPack, sha256: 'newer' }),
+      entitledPackIds: new Set(paidPacks.map(pack => pack.id)),
+    });
+    packDownloads.store.setState({
+      jobs: new Map<string, DownloadJob>([
+        [paidPacks[0].id, { state: 'downloading', receivedBytes: paidPacks[0].sizeBytes * 0.55 }],
+        [paidPacks[1].id, { state: 'failed', failure: 'interrupted' }],
+        [paidPacks[2].id, { state: 'queued' }],
+      ]),
+    });
+  });
+  await expect(phone.getButton('Update Stage Essentials')).toBeVisible();
+  await captureScene(page, 'store-downloads-update-progress');
+  await captureScene(page, 'store-downloads-failed-queued', {
+    scrollTarget: phone.getText('Download failed'),
+  });
 });

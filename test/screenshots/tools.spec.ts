@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../e2e/support/fixtures';
 import { openMetronome } from '../e2e/support/tools';
 import { captureScene } from './captureScene';
+import { expect, test } from './fixtures';
 
 function setTone(page: Page, toneHz: number) {
   return page.evaluate(value => (window.preview!.platform.microphone.toneHz = value), toneHz);
@@ -21,7 +21,7 @@ test('tuner readings', async ({ phone, page }) => {
   await expect(phone.getText('In tune')).toBeVisible();
   await captureScene(page, 'tuner-in-tune');
 
-  await page.getByRole('radio', { name: 'B flat' }).click();
+  await page.getByRole('radio', { name: 'B-flat' }).click();
   await setTone(page, 202.4);
   await expect(phone.getText('202.4 Hz')).toBeVisible();
   await captureScene(page, 'tuner-flat-transposed');
