@@ -101,6 +101,10 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.mts'],
+      parser: '@typescript-eslint/parser',
+    },
+    {
       files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
       excludedFiles: ['**/__tests__/**'],
       rules: {

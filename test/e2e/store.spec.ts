@@ -147,7 +147,9 @@ test('a refund disables a preset and its slot, and deletes neither', async ({ ph
 
 test('an unreachable store shows an error, and Retry loads the prices', async ({ phone }) => {
   await phone.launch({
-    configurePlatform: platform => void (platform.billing.connection = 'unreachable'),
+    configurePlatform: ({ billing }) => {
+      billing.connection = 'unreachable';
+    },
   });
   await openStore(phone);
   await expect(phone.getText('The store did not answer')).toBeVisible();

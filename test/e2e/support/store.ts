@@ -29,10 +29,9 @@ export function configureBilling(
   { page }: Phone,
   switches: { purchaseOutcome?: string; connection?: string },
 ) {
-  return page.evaluate(
-    values => void Object.assign(window.preview!.platform.billing, values),
-    switches,
-  );
+  return page.evaluate(values => {
+    Object.assign(window.preview!.platform.billing, values);
+  }, switches);
 }
 
 export function listShownSheets({ page }: Phone) {
