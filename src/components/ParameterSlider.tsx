@@ -1,11 +1,7 @@
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { spacing } from '../theme';
+import { getAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
 import {
   convertPositionToValue,
@@ -13,11 +9,13 @@ import {
   getAdjacentValue,
   type ValueRange,
 } from '../utilities/valueScale';
-import { SliderTrack, StageSliderTrack } from './SliderTrack';
+import { SliderTrack } from './SliderTrack';
 import { SystemSlider } from './SystemSlider';
 import { useStableCallback } from './useStableCallback';
 
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Fits the longest value, so that the track keeps its length during a drag. */
+const VALUE_WIDTH = 66;
+const MAX_VALUE_FONT_SCALE = 1.5;
 /** A touch is classified as a drag or a scroll once it has moved this far. */
 const TOUCH_SLOP = 6;
 
@@ -30,7 +28,6 @@ export interface ParameterSliderProps extends ValueRange {
   onChange?: (value: number) => void;
   /** Called once at the end of a drag or an accessibility action; the parent then updates `value`. */
   onCommit?: (value: number) => void;
-  variant?: 'form' | 'stage';
   isDisabled?: boolean;
 }
 
@@ -51,19 +48,17 @@ export function ParameterSlider({
   formatValue,
   onChange,
   onCommit,
-  variant = 'form',
   isDisabled,
   ...range
 }: ParameterSliderProps): ReactElement {
   const [drag, setDrag] = useState<{ startValue: number; value: number } | null>(null);
+  const valueFontScale = Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
   const [scrollCount, setScrollCount] = useState(0);
   const touchRef = useRef<TouchState | null>(null);
   const displayedValue = drag?.value ?? value;
   const valueText = formatValue(displayedValue);
   // The system slider stutters if its value changes during a drag. Deferring renders it in a later task.
   const systemPosition = useDeferredValue(convertValueToPosition(drag?.startValue ?? value, range));
-  const isStage = variant === 'stage';
-  const Track = isStage ? StageSliderTrack : SliderTrack;
 
   function handleTouchStart(event: GestureResponderEvent): void {
     const { pageX, pageY } = getTouchPoint(event);
@@ -117,30 +112,26 @@ export function ParameterSlider({
     }
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+  function adjustValue(direction: 1 | -1): void {
     if (!isDisabled) {
-      commitValue(getAdjacentValue(value, nativeEvent.actionName === 'increment' ? 1 : -1, range));
+      commitValue(getAdjacentValue(value, direction, range));
     }
   }
 
   return (
     <View style={styles.row}>
       <View
-        accessible
-        // `role="slider"` does not set the adjustable trait on iOS.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
+        {...getAdjustableProps(label, valueText, adjustValue)}
         aria-disabled={isDisabled}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        // On stage nothing scrolls, so every touch is a drag from its first point.
-        onTouchStart={isStage ? undefined : handleTouchStart}
+        onTouchStart={handleTouchStart}
         onTouchMove={handleTouchMove}
         onTouchCancel={handleTouchCancel}
         style={styles.control}
       >
-        <Track position={convertValueToPosition(displayedValue, range)} isDisabled={isDisabled} />
+        <SliderTrack
+          position={convertValueToPosition(displayedValue, range)}
+          isDisabled={isDisabled}
+        />
         <SystemSlider
           key={scrollCount}
           testID={`${label} slider`}
@@ -152,11 +143,10 @@ export function ParameterSlider({
       </View>
       <AppText
         aria-hidden
-        variant={isStage ? 'subheading' : 'body'}
         tone={isDisabled ? 'disabled' : 'primary'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.value, isStage && styles.stageValue]}
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+        style={[styles.value, { minWidth: VALUE_WIDTH * valueFontScale }]}
       >
         {valueText}
       </AppText>
@@ -167,6 +157,5 @@ export function ParameterSlider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   control: { flex: 1 },
-  value: { minWidth: 66, textAlign: 'right', pointerEvents: 'none' },
-  stageValue: { minWidth: 80 },
+  value: { textAlign: 'right', pointerEvents: 'none' },
 });

@@ -161,16 +161,10 @@ export class LiveSession {
     this.dependencies.midiRouter.selectSlot(this.playableIndexes[position]);
   }
 
-  /** For a MIDI controller. Safe in the note path. */
+  /** For a slider or a MIDI controller. Safe in the note path. */
   setQuickControl(name: QuickControlName, value: number): void {
     this.dependencies.midiRouter.setQuickControl(name, value);
     this.schedulePublish();
-  }
-
-  /** For the end of a slider drag, which needs the new value in the store at once. */
-  commitQuickControl(name: QuickControlName, value: number): void {
-    this.dependencies.midiRouter.setQuickControl(name, value);
-    this.publishQuickControl(name);
   }
 
   private schedulePublish(): void {
@@ -180,7 +174,7 @@ export class LiveSession {
     }, PUBLISH_INTERVAL_MS);
   }
 
-  /** Publishes one change a task, so that a note never waits for the tiles and three sliders to render. */
+  /** Publishes one change a task, so that a note never waits for the tiles, the storage and the sliders together. */
   private publishNextChange(): void {
     const { activeIndex, quickControls } = this.store.getState();
     const currentControls = this.dependencies.midiRouter.getQuickControls();
@@ -190,14 +184,16 @@ export class LiveSession {
       .slice(firstIndex)
       .find(name => quickControls[name] !== currentControls[name]);
 
-    this.storeResumePoint();
     if (activeIndex !== this.activeIndex) {
       this.store.setState({ activeIndex: this.activeIndex });
-      this.schedulePublish();
+    } else if (this.resumeStore.getState().resumePoint?.slotIndex !== activeIndex) {
+      this.storeResumePoint();
     } else if (changedName) {
       this.publishQuickControl(changedName);
-      this.schedulePublish();
+    } else {
+      return;
     }
+    this.schedulePublish();
   }
 
   private publishQuickControl(name: QuickControlName): void {
@@ -207,13 +203,8 @@ export class LiveSession {
   }
 
   private storeResumePoint(): void {
-    const { activeIndex, setupId } = this;
-    const { resumePoint } = this.resumeStore.getState();
-    if (resumePoint?.setupId !== setupId || resumePoint.slotIndex !== activeIndex) {
-      void this.dependencies.storedResume.update({
-        resumePoint: { setupId, slotIndex: activeIndex },
-      });
-    }
+    const resumePoint = { setupId: this.setupId, slotIndex: this.activeIndex };
+    void this.dependencies.storedResume.update({ resumePoint });
   }
 
   private stopPlayback(): void {

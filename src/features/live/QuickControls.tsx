@@ -1,35 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { AppText, getParameterSliderProps, ParameterSlider } from '../../components';
-import {
-  QUICK_CONTROL_NAMES,
-  QUICK_CONTROL_PARAMETERS,
-  type QuickControlName,
-} from '../../live/quickControls';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { AppText } from '../../components';
+import { QUICK_CONTROL_NAMES } from '../../live/quickControls';
+import { QuickControlSlider } from './QuickControlSlider';
 import { TARGET_LABELS } from './targetLabels';
 
-function QuickControlSlider({ name }: { name: QuickControlName }): ReactElement {
-  const { liveSession, midiRouter } = useRuntime();
-  const parameter = QUICK_CONTROL_PARAMETERS[name];
-  const value = useStore(
-    liveSession.store,
-    state => state.quickControls[name] ?? parameter.defaultValue,
-  );
-  return (
-    <ParameterSlider
-      variant="stage"
-      label={TARGET_LABELS[name]}
-      {...getParameterSliderProps(parameter)}
-      value={value}
-      onChange={nextValue => midiRouter.setQuickControl(name, nextValue)}
-      onCommit={nextValue => liveSession.commitQuickControl(name, nextValue)}
-    />
-  );
-}
-
-export function QuickControls(): ReactElement {
+export const QuickControls = memo(function QuickControlsView(): ReactElement {
   return (
     <View>
       {QUICK_CONTROL_NAMES.map(name => (
@@ -43,17 +19,14 @@ export function QuickControls(): ReactElement {
           >
             {TARGET_LABELS[name]}
           </AppText>
-          <View style={styles.slider}>
-            <QuickControlSlider name={name} />
-          </View>
+          <QuickControlSlider name={name} />
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { width: 72 },
-  slider: { flex: 1 },
 });

@@ -7,7 +7,12 @@ import type { LoadedSlot } from '../../live/loadSetupSlots';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { COLORS, InvertedTheme, layout } from '../../theme';
 import { SoundDrawing } from '../soundDrawing';
-import { computeTileMetrics, TILE_LINE_HEIGHT_RATIO, type TileSize } from './tileLayout';
+import {
+  computeTileMetrics,
+  splitTileName,
+  TILE_LINE_HEIGHT_RATIO,
+  type TileSize,
+} from './tileLayout';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -35,6 +40,8 @@ const TileFace = memo(function TileFaceView({
     width,
     height,
   });
+  const nameLines =
+    nameLineCount > 1 ? splitTileName(slot.name, width - 2 * padding, nameFontSize) : null;
   const { engineParams, baseSound } = slot.resolvedSound;
   return (
     <View
@@ -60,13 +67,18 @@ const TileFace = memo(function TileFaceView({
         <AppText {...textProps} style={createFontStyle(numberFontSize)}>
           {slot.index + 1}
         </AppText>
-        <AppText
-          {...textProps}
-          numberOfLines={nameLineCount}
-          style={[createFontStyle(nameFontSize), !isPlayable && styles.unavailableName]}
-        >
-          {slot.name}
-        </AppText>
+        <View>
+          {(nameLines ?? [slot.name]).map((text, index) => (
+            <AppText
+              key={index}
+              {...textProps}
+              numberOfLines={nameLines ? 1 : nameLineCount}
+              style={[createFontStyle(nameFontSize), !isPlayable && styles.unavailableName]}
+            >
+              {text}
+            </AppText>
+          ))}
+        </View>
       </InvertedTheme>
     </View>
   );

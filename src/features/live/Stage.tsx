@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, EmptyState, ProgressBar } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme';
+import { clamp } from '../../utilities/clamp';
 import { OnScreenKeyboard } from '../keyboard/OnScreenKeyboard';
+import { EmptyStateDrawing } from '../soundDrawing';
 import { MidiLearnPanel } from './MidiLearnPanel';
 import { QuickControls } from './QuickControls';
 import { StageActions } from './StageActions';
@@ -14,14 +16,20 @@ import type { ExitGuard } from './useExitGuard';
 
 /** In a shorter portrait window, the keyboard or the learn panel replaces the quick controls. */
 const MIN_FULL_LAYOUT_HEIGHT = 700;
-const SIDE_COLUMN_WIDTH = 320;
+/** The least width that fits the row of actions, and the most that the sliders can use. */
+const SIDE_COLUMN_WIDTH_RANGE = [296, 320] as const;
 
 function LoadingProgress(): ReactElement {
   const { liveSession } = useRuntime();
   const progress = useStore(liveSession.store, state => state.loadProgress);
   return (
     <View style={styles.loading}>
-      <AppText variant="subheading">Getting every sound ready</AppText>
+      <View style={styles.loadingDrawing}>
+        <EmptyStateDrawing />
+      </View>
+      <AppText variant="subheading" style={styles.loadingTitle}>
+        Getting every sound ready
+      </AppText>
       <ProgressBar label="Loading sounds" progress={progress} />
     </View>
   );
@@ -29,7 +37,8 @@ function LoadingProgress(): ReactElement {
 
 export function Stage({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
   const { liveSession } = useRuntime();
-  const status = useStore(liveSession.store, state => state.status);
+  // The slots already play while the controls mount, so every large render here runs in slices.
+  const status = useDeferredValue(useStore(liveSession.store, state => state.status));
   const { width, height } = useWindowDimensions();
   const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
   const [isLearnPanelVisible, setIsLearnPanelVisible] = useState(false);
@@ -41,6 +50,7 @@ export function Stage({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
         {header}
         {status === 'unplayable' ? (
           <EmptyState
+            drawing={<EmptyStateDrawing />}
             title="No sound in this setup can be played"
             message="Open the setup to see what each slot needs."
             action={{ label: 'Go back', onPress: exitGuard.exit }}
@@ -58,8 +68,10 @@ export function Stage({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
     <StageActions
       isKeyboardVisible={isKeyboardVisible}
       isLearnPanelVisible={isLearnPanelVisible}
-      onToggleKeyboard={() => setIsKeyboardVisible(!isKeyboardVisible)}
-      onToggleLearnPanel={() => setIsLearnPanelVisible(!isLearnPanelVisible)}
+      onToggleKeyboard={() => startTransition(() => setIsKeyboardVisible(isVisible => !isVisible))}
+      onToggleLearnPanel={() =>
+        startTransition(() => setIsLearnPanelVisible(isVisible => !isVisible))
+      }
     />
   );
 
@@ -68,7 +80,7 @@ export function Stage({ exitGuard }: { exitGuard: ExitGuard }): ReactElement {
       <>
         <View style={styles.columns}>
           <View style={styles.mainColumn}>{mainArea}</View>
-          <View style={styles.sideColumn}>
+          <View style={{ width: clamp(width / 2, ...SIDE_COLUMN_WIDTH_RANGE) }}>
             {header}
             <View style={[styles.fill, styles.margins]}>
               <View style={styles.centered}>{!isKeyboardVisible && <QuickControls />}</View>
@@ -99,8 +111,9 @@ const styles = StyleSheet.create({
   centered: { flex: 1, justifyContent: 'center' },
   margins: { paddingHorizontal: STAGE_MARGIN },
   mainArea: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  loading: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
-  columns: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  loading: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xl },
+  loadingDrawing: { alignItems: 'center' },
+  loadingTitle: { textAlign: 'center' },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
   mainColumn: { flex: 1, paddingLeft: spacing.sm },
-  sideColumn: { width: SIDE_COLUMN_WIDTH },
 });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -16,7 +16,8 @@ export const TileGrid = memo(function TileGridView(): ReactElement {
       role="radiogroup"
       aria-label="Slots"
       testID="Slots"
-      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+      // A transition renders the tiles in slices, between which notes are played.
+      onLayout={({ nativeEvent }) => startTransition(() => setArea(nativeEvent.layout))}
       style={styles.area}
     >
       <View style={styles.grid}>

@@ -117,7 +117,7 @@ test('never changes the preset from a quick control', async () => {
   await openSetup(['A']);
   const { documents } = app.presetCollection.store.getState();
 
-  app.liveSession.commitQuickControl('cutoffHz', 500);
+  app.liveSession.setQuickControl('cutoffHz', 500);
   app.liveSession.close();
   await settleTasks();
 

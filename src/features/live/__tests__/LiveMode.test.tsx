@@ -67,6 +67,27 @@ test('re-renders only the two tiles of a switch', async () => {
   ]);
 });
 
+test('lowers a quick control on a screen-reader decrement', async () => {
+  await openLiveMode();
+
+  await fireEvent(screen.getByRole('adjustable', { name: 'Volume' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(app.midiRouter.quickControls.volume).toBe(0.95);
+});
+
+test('shows the value that a controller gives a quick control', async () => {
+  await openLiveMode();
+
+  app.liveSession.setQuickControl('volume', 0.3);
+  await act(settleTasks);
+
+  expect(screen.getByRole('adjustable', { name: 'Volume' })).toHaveAccessibilityValue({
+    text: '30 %',
+  });
+});
+
 test('silences the synth and the click', async () => {
   const { metronome } = await openLiveMode();
 
