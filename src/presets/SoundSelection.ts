@@ -68,7 +68,13 @@ export class SoundSelection {
       this.dependencies.inventory.subscribe(() => this.revalidateSelection()),
       this.dependencies.presetStore.subscribe(() => this.revalidateSelection()),
     ];
-    this.revalidateSelection();
+    const { soundId } = this.dependencies.storedSelection.store.getState();
+    if (soundId === null || this.dependencies.inventory.getState().sounds.has(soundId)) {
+      // A catalogue sound need not wait for the presets to load.
+      void this.restoreSelection();
+    } else {
+      this.revalidateSelection();
+    }
   }
 
   dispose(): void {

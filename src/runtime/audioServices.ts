@@ -2,7 +2,6 @@ import type { AudioEngine } from '../audio/AudioEngine';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createMidiRouter } from '../midiRouting/createMidiRouter';
 import type { MidiRouter } from '../midiRouting/MidiRouter';
-import { runStepsInSlices } from '../utilities/steps';
 import type { CoreServices } from './coreServices';
 import type { ServiceGroup } from './ServiceGroup';
 
@@ -26,7 +25,6 @@ export async function createAudioServices({
     services: { audioEngine, midiRouter },
     start() {
       void audioEngine.start();
-      void runStepsInSlices(midiRouter.prepareNoise());
     },
     async dispose() {
       subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,4 +1,6 @@
 import type { Platform } from '../platform/Platform';
+import { runStepsInSlices } from '../utilities/steps';
+import { waitUntil } from '../utilities/waitUntil';
 import { createAccountServices, type AccountServices } from './accountServices';
 import { createAudioServices, type AudioServices } from './audioServices';
 import { createCoreServices, type CoreServices } from './coreServices';
@@ -46,6 +48,10 @@ export async function createRuntime(platform: Platform): Promise<Runtime> {
     const account = addGroup(await createAccountServices({ ...core, ...library, ...live }));
     const store = addGroup(await createStoreServices({ ...core, ...account }));
     groups.forEach(group => group.start?.());
+    // Computing the noise any earlier would delay the first note.
+    void waitUntil(library.soundSelection.store, state => state.playing !== null).then(() =>
+      runStepsInSlices(audio.midiRouter.prepareNoise()),
+    );
     return {
       ...core,
       ...audio,

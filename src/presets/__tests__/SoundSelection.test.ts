@@ -5,6 +5,7 @@ import {
   flushTasks,
   getSound,
 } from '../../../test/support/createTestLibrary';
+import { DocumentCollection } from '../../sync/DocumentCollection';
 import { DARK_SETTINGS, launchLibrary } from './selectionFixture';
 
 /** Returns a function that lets the pending decode finish. */
@@ -36,6 +37,15 @@ describe('launch', () => {
     const { soundSelection } = await phone.launch();
 
     expect(soundSelection.store.getState().playing?.id).toBe(defaultSoundId);
+  });
+
+  test('plays a catalogue sound without waiting for the presets', async () => {
+    const load = jest.spyOn(DocumentCollection.prototype, 'load').mockResolvedValue();
+
+    const { midiRouter } = await createTestPhone().launch();
+    load.mockRestore();
+
+    expect(midiRouter.sound).not.toBeNull();
   });
 
   test('restores the last preset', async () => {
