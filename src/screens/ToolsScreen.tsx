@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Page, SegmentedControl } from '../components';
+import { DeferredMount, Page, SegmentedControl } from '../components';
 import { MetronomeFooter } from '../features/metronome/MetronomeFooter';
 import { MetronomePanel } from '../features/metronome/MetronomePanel';
 import { TunerPanel } from '../features/tuner/TunerPanel';
@@ -26,11 +26,13 @@ export function ToolsScreen(): ReactElement {
       }
       footer={tool === 'metronome' && <MetronomeFooter />}
     >
-      {tool === 'tuner' ? (
-        <TunerPanel isFocused={isFocused} />
-      ) : (
-        <MetronomePanel isFocused={isFocused} />
-      )}
+      <DeferredMount key={tool}>
+        {tool === 'tuner' ? (
+          <TunerPanel isFocused={isFocused} />
+        ) : (
+          <MetronomePanel isFocused={isFocused} />
+        )}
+      </DeferredMount>
     </Page>
   );
 }

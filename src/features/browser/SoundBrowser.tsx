@@ -14,7 +14,7 @@ import {
 import { filterSounds, sortPresets } from '../../presets/filterSounds';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { layout, spacing, useIsCompactLayout } from '../../theme';
-import { CurveImage, LOGO_CURVE } from '../soundDrawing';
+import { EmptyStateDrawing } from '../soundDrawing';
 import { CatalogNotice } from './CatalogNotice';
 import { CATEGORY_LABELS } from './categoryLabels';
 import { SearchField } from './SearchField';
@@ -27,11 +27,12 @@ interface BrowserFilter {
 }
 
 const EMPTY_FILTER: BrowserFilter = { query: '', category: null, isFavoritesOnly: false };
-const EMPTY_DRAWING_SIZE = 120;
 const CATEGORY_OPTIONS = [
   { value: null, label: 'All' },
   ...CATEGORIES.map(value => ({ value, label: CATEGORY_LABELS[value] })),
 ];
+/** A constant element, so that the memoised grid skips the urgent render of a keystroke. */
+const CATALOG_NOTICE = <CatalogNotice />;
 
 function RefreshSpinner(): ReactElement | null {
   const { catalog } = useRuntime();
@@ -43,11 +44,10 @@ function RefreshSpinner(): ReactElement | null {
 export function SoundBrowser(): ReactElement {
   const { favorites, inventory, presetCollection } = useRuntime();
   const isCompact = useIsCompactLayout();
-  const sounds = useStore(inventory, state => state.sounds);
-  const packs = useStore(inventory, state => state.packs);
-  const presets = useStore(presetCollection.store, state => state.documents);
+  // A deferred render runs in slices, so typing, a refresh or a sync delays no note by a whole grid.
+  const { sounds, packs } = useDeferredValue(useStore(inventory));
+  const presets = useDeferredValue(useStore(presetCollection.store, state => state.documents));
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  // Typing stays responsive while the grid catches up.
   const { query, category, isFavoritesOnly } = useDeferredValue(filter);
   const favoriteIds = useStore(favorites.store, state =>
     isFavoritesOnly ? state.favoriteIds : null,
@@ -95,17 +95,20 @@ export function SoundBrowser(): ReactElement {
     </>
   );
   const hasNoFavorites = isFavoritesOnly && query === '' && category === null;
-  const emptyState = (
-    <View style={!isCompact && styles.emptyState}>
-      <EmptyState
-        drawing={!isCompact && <CurveImage curve={LOGO_CURVE} size={EMPTY_DRAWING_SIZE} isMuted />}
-        title={hasNoFavorites ? 'No favourites yet' : 'No sounds match'}
-        message={
-          hasNoFavorites ? 'Tap a sound, then its star.' : 'Try fewer words, or another filter.'
-        }
-        action={{ label: 'Show all sounds', onPress: () => setFilter(EMPTY_FILTER) }}
-      />
-    </View>
+  const emptyState = useMemo(
+    () => (
+      <View style={!isCompact && styles.emptyState}>
+        <EmptyState
+          drawing={!isCompact && <EmptyStateDrawing />}
+          title={hasNoFavorites ? 'No favourites yet' : 'No sounds match'}
+          message={
+            hasNoFavorites ? 'Tap a sound, then its star.' : 'Try fewer words, or another filter.'
+          }
+          action={{ label: 'Show all sounds', onPress: () => setFilter(EMPTY_FILTER) }}
+        />
+      </View>
+    ),
+    [hasNoFavorites, isCompact],
   );
 
   // On a small screen the controls scroll away, to leave room for the grid.
@@ -115,10 +118,14 @@ export function SoundBrowser(): ReactElement {
       <SoundGrid
         items={matches}
         header={
-          <>
-            {isCompact && controls}
-            <CatalogNotice />
-          </>
+          isCompact ? (
+            <>
+              {controls}
+              {CATALOG_NOTICE}
+            </>
+          ) : (
+            CATALOG_NOTICE
+          )
         }
         emptyState={emptyState}
         scrollResetKey={`${query}/${category}/${isFavoritesOnly}`}

@@ -1,14 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DeferredMount } from '../../components';
 import type { SoundOrPreset } from '../../presets/soundInventory';
 import { layout, spacing } from '../../theme';
-import { SoundTile } from './SoundTile';
+import { getMinTileHeight, SoundTile } from './SoundTile';
 
 const MIN_TILE_WIDTH = 90;
 const PREFERRED_TILE_WIDTH = 114;
 const DRAWING_WIDTH_RATIO = 0.72;
 const MIN_COLUMN_COUNT = 2;
+/** FlashList fills its first screen in one task, with a commit and a layout for each batch of rows. */
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 4 };
 
 interface SoundGridProps {
   items: readonly SoundOrPreset[];
@@ -24,7 +27,11 @@ function getColumnCount(gridWidth: number, fontScale: number): number {
   return Math.max(MIN_COLUMN_COUNT, Math.min(preferredCount, fittingCount));
 }
 
-export function SoundGrid({
+function getItemKey(item: SoundOrPreset): string {
+  return item.id;
+}
+
+export const SoundGrid = memo(function SoundGridView({
   items,
   header,
   emptyState,
@@ -36,7 +43,11 @@ export function SoundGrid({
   const columnCount = getColumnCount(gridWidth, fontScale);
   const drawingSize = Math.round((gridWidth / columnCount) * DRAWING_WIDTH_RATIO);
   const renderItem = useCallback(
-    ({ item }: { item: SoundOrPreset }) => <SoundTile item={item} drawingSize={drawingSize} />,
+    ({ item }: { item: SoundOrPreset }) => (
+      <DeferredMount placeholder={<View style={{ height: getMinTileHeight(drawingSize) }} />}>
+        <SoundTile item={item} drawingSize={drawingSize} />
+      </DeferredMount>
+    ),
     [drawingSize],
   );
 
@@ -48,8 +59,9 @@ export function SoundGrid({
     <FlashList
       ref={listRef}
       data={items}
+      overrideProps={FIRST_RENDER_PROPS}
       numColumns={columnCount}
-      keyExtractor={item => item.id}
+      keyExtractor={getItemKey}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
@@ -59,7 +71,7 @@ export function SoundGrid({
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.pageMargin, paddingBottom: spacing.sm },

@@ -2,6 +2,7 @@ import { CommonActions, StackActions, type NavigationAction } from '@react-navig
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog, Dialog, NameDialog, PageFooter } from '../../components';
 import type { Preset } from '../../presets/preset';
+import type { PresetDraft } from '../../presets/PresetLibrary';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { SlotTarget } from '../../setups/liveSetup';
 import { getNameError } from '../../utilities/documentName';
@@ -39,7 +40,11 @@ export function EditorFooter({
   const [status, setStatus] = useState<'editing' | 'naming' | 'saving' | 'failed'>('editing');
   const [notice, setNotice] = useState<{ title: string; message: string } | null>(null);
   const hasNameError = getNameError(draft.name) !== null;
-  const presetDraft = { ...draft.settings, name: draft.name, baseSoundId };
+  const getPresetDraft = (): PresetDraft => ({
+    ...draft.settingsStore.getState(),
+    name: draft.name,
+    baseSoundId,
+  });
   const leaveEditor = (): void => guard.leaveScreen(getExitAction(original, slotTarget));
 
   /** The preset is already stored, so nothing here may look like a failed save. */
@@ -71,8 +76,8 @@ export function EditorFooter({
   function savePreset(): void {
     setStatus('saving');
     (original
-      ? presetLibrary.saveEdit(original, presetDraft)
-      : presetLibrary.createPreset(presetDraft)
+      ? presetLibrary.saveEdit(original, getPresetDraft())
+      : presetLibrary.createPreset(getPresetDraft())
     ).then(
       preset => finishSaving(preset, original !== null && preset.id !== original.id),
       () => setStatus('failed'),
@@ -80,7 +85,7 @@ export function EditorFooter({
   }
 
   async function saveAsNewPreset(name: string): Promise<void> {
-    await finishSaving(await presetLibrary.createPreset({ ...presetDraft, name }), false);
+    await finishSaving(await presetLibrary.createPreset({ ...getPresetDraft(), name }), false);
   }
 
   function getMessage(): string | null {

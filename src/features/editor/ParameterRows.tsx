@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FormRow, getParameterSliderProps, ParameterSlider } from '../../components';
+import { useStableCallback } from '../../components/useStableCallback';
 import type { ParameterDefinition } from '../../synth/parameters';
 import type { SoundSettings } from '../../synth/soundSettings';
 
@@ -31,6 +32,36 @@ const PARAMETER_LABELS = {
 
 export type ParameterName = keyof typeof PARAMETER_LABELS;
 
+interface ParameterRowProps {
+  name: ParameterName;
+  definition: ParameterDefinition;
+  value: number;
+  onChange: (changes: Partial<Record<ParameterName, number>>) => void;
+  groupName?: string;
+  isDisabled?: boolean;
+}
+
+const ParameterRow = memo(function ParameterRowView({
+  name,
+  definition,
+  onChange,
+  groupName,
+  ...sliderProps
+}: ParameterRowProps): ReactElement {
+  const label = PARAMETER_LABELS[name];
+  return (
+    <FormRow label={label}>
+      <ParameterSlider
+        {...getParameterSliderProps(definition)}
+        {...sliderProps}
+        hasRoundSteps={definition.unit === 'hertz'}
+        label={groupName ? `${groupName} ${label.toLowerCase()}` : label}
+        onChange={value => onChange({ [name]: value })}
+      />
+    </FormRow>
+  );
+});
+
 interface ParameterRowsProps<Values> {
   definitions: Partial<Record<ParameterName, ParameterDefinition>>;
   values: Values;
@@ -45,27 +76,24 @@ export function ParameterRows<Values extends Partial<Record<ParameterName, numbe
   definitions,
   values,
   onChange,
-  groupName,
-  isDisabled,
+  ...rowProps
 }: ParameterRowsProps<Values>): ReactElement {
   const entries = Object.entries(definitions) as [ParameterName, ParameterDefinition][];
+  const changeValues = useStableCallback((changes: Partial<Record<ParameterName, number>>) =>
+    onChange({ ...values, ...changes }),
+  );
   return (
     <>
-      {entries.map(([name, definition]) => {
-        const label = PARAMETER_LABELS[name];
-        return (
-          <FormRow key={name} label={label}>
-            <ParameterSlider
-              {...getParameterSliderProps(definition)}
-              hasRoundSteps={definition.unit === 'hertz'}
-              label={groupName ? `${groupName} ${label.toLowerCase()}` : label}
-              value={values[name] ?? definition.defaultValue}
-              onChange={value => onChange({ ...values, [name]: value })}
-              isDisabled={isDisabled}
-            />
-          </FormRow>
-        );
-      })}
+      {entries.map(([name, definition]) => (
+        <ParameterRow
+          key={name}
+          {...rowProps}
+          name={name}
+          definition={definition}
+          value={values[name] ?? definition.defaultValue}
+          onChange={changeValues}
+        />
+      ))}
     </>
   );
 }

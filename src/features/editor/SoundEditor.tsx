@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CatalogSound } from '../../catalog/catalogTypes';
 import {
   Banner,
+  DeferredMount,
   FormSection,
   Page,
   PageHeader,
@@ -23,11 +24,9 @@ import { AuditionKeyboard } from '../browser/AuditionKeyboard';
 import { useIsInstrumentConnected } from '../browser/useIsInstrumentConnected';
 import { useIsSystemKeyboardVisible } from '../browser/useIsSystemKeyboardVisible';
 import { useResolvedSound } from '../browser/useResolvedSound';
-import { SoundDrawing } from '../soundDrawing';
+import { DraftDrawing } from './DraftDrawing';
+import { DraftSections, type EditorTab } from './DraftSections';
 import { EditorFooter } from './EditorFooter';
-import { EffectSections } from './EffectSections';
-import { GrooveSection } from './GrooveSection';
-import { EnvelopeSection, FilterSection, VoiceSection } from './SynthSections';
 import { useSoundDraft } from './useSoundDraft';
 
 const TAB_OPTIONS = [
@@ -62,9 +61,7 @@ export function SoundEditor({
     initialName,
     initialSettings: engineParams,
   });
-  const { settings, changeSettings } = draft;
-  const draftParams = useMemo(() => ({ ...engineParams, ...settings }), [engineParams, settings]);
-  const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('synth');
+  const [tab, setTab] = useState<EditorTab>('synth');
 
   // The keys follow the connection until the user shows or hides them.
   const [keysPreference, setKeysPreference] = useState<boolean | null>(null);
@@ -80,11 +77,11 @@ export function SoundEditor({
     <>
       <PageHeader
         renderDrawing={size => (
-          <SoundDrawing
-            engineParams={draftParams}
+          <DraftDrawing
+            engineParams={engineParams}
             category={baseSound.category}
             size={size}
-            isAnimated
+            draft={draft}
           />
         )}
         overline="Sound"
@@ -151,36 +148,26 @@ export function SoundEditor({
             message="You can’t hear your edits until it is."
             action={{
               label: 'Try again',
-              onPress: () => soundSelection.selectSound(baseSound, settings),
+              onPress: () => soundSelection.selectSound(baseSound, draft.settingsStore.getState()),
             }}
           />
         )}
         {tab === 'synth' && (
-          <>
-            <FormSection>
-              <TextField
-                label="Name"
-                value={draft.name}
-                onChangeText={draft.setName}
-                error={nameError}
-                style={isCompact && !nameError && styles.compactNameInput}
-                autoCorrect={false}
-                returnKeyType="done"
-              />
-            </FormSection>
-            <EnvelopeSection envelope={settings.envelope} onChange={changeSettings} />
-            <FilterSection filter={settings.filter} onChange={changeSettings} />
-            <VoiceSection
-              voiceMode={settings.voiceMode}
-              glideSeconds={settings.glideSeconds}
-              onChange={changeSettings}
+          <FormSection>
+            <TextField
+              label="Name"
+              value={draft.name}
+              onChangeText={draft.setName}
+              error={nameError}
+              style={isCompact && !nameError && styles.compactNameInput}
+              autoCorrect={false}
+              returnKeyType="done"
             />
-          </>
+          </FormSection>
         )}
-        {tab === 'effects' && (
-          <EffectSections effects={settings.effects} onChange={changeSettings} />
-        )}
-        {tab === 'groove' && <GrooveSection groove={settings.groove} onChange={changeSettings} />}
+        <DeferredMount>
+          <DraftSections tab={tab} draft={draft} />
+        </DeferredMount>
       </ScrollView>
     </Page>
   );
@@ -191,9 +178,10 @@ const styles = StyleSheet.create({
   indentedTabs: { flexDirection: 'row', justifyContent: 'flex-start' },
   keys: { marginBottom: spacing.sm, borderBottomWidth: layout.ruleWidth },
   compactNameInput: { marginBottom: spacing.md },
-  keysAction: { alignItems: 'flex-end' },
+  keysAction: { alignItems: 'flex-end', marginLeft: spacing.md },
   keysActionInLabelColumn: {
     width: layout.labelColumnWidth,
+    marginLeft: 0,
     marginRight: layout.valueColumnOffset - layout.labelColumnWidth,
   },
   content: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.xs },

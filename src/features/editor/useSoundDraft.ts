@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { CatalogSound } from '../../catalog/catalogTypes';
 import { areSettingsEqual, pickSoundSettings } from '../../presets/preset';
 import type { Availability } from '../../presets/soundInventory';
@@ -10,7 +11,8 @@ import type { SettingsChangeHandler } from './ParameterRows';
 
 export interface SoundDraft {
   name: string;
-  settings: SoundSettings;
+  /** A store, so that a drag renders its subscribers and not the whole editor. */
+  settingsStore: StoreApi<SoundSettings>;
   isEdited: boolean;
   setName: (name: string) => void;
   changeSettings: SettingsChangeHandler;
@@ -32,16 +34,19 @@ export function useSoundDraft({
 }: DraftSource): SoundDraft {
   const { soundSelection } = useRuntime();
   const [name, setName] = useState(initialName);
-  const [settings, setSettings] = useState(() => pickSoundSettings(initialSettings));
-  const settingsRef = useRef(settings);
+  const [settingsStore] = useState(() => createStore(() => pickSoundSettings(initialSettings)));
+  const areSettingsEdited = useStore(
+    settingsStore,
+    settings => !areSettingsEqual(settings, initialSettings),
+  );
 
   // A screen opened over the editor can select another sound.
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused && availability === 'available') {
-      void soundSelection.selectSound(baseSound, settingsRef.current);
+      void soundSelection.selectSound(baseSound, settingsStore.getState());
     }
-  }, [availability, baseSound, isFocused, soundSelection]);
+  }, [availability, baseSound, isFocused, settingsStore, soundSelection]);
 
   useEffect(
     () => () => {
@@ -52,15 +57,13 @@ export function useSoundDraft({
 
   const changeSettings = useCallback<SettingsChangeHandler>(
     changes => {
-      settingsRef.current = { ...settingsRef.current, ...changes };
+      settingsStore.setState(changes);
       // The sound changes before React renders.
-      soundSelection.updateDraft(settingsRef.current);
-      setSettings(settingsRef.current);
+      soundSelection.updateDraft(settingsStore.getState());
     },
-    [soundSelection],
+    [settingsStore, soundSelection],
   );
 
-  const isEdited =
-    normalizeName(name) !== initialName || !areSettingsEqual(settings, initialSettings);
-  return { name, settings, isEdited, setName, changeSettings };
+  const isEdited = normalizeName(name) !== initialName || areSettingsEdited;
+  return { name, settingsStore, isEdited, setName, changeSettings };
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, formatCount, LoadingState } from '../../components';
+import { DeferredMount, EmptyState, formatCount, LoadingState } from '../../components';
 import { filterSounds, sortPresets } from '../../presets/filterSounds';
 import type { Preset } from '../../presets/preset';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -119,7 +119,11 @@ export function PresetList({ onBrowse, slotTarget }: PresetListProps): ReactElem
       <EmptyState drawing={drawing} title="No sounds yet — browse to add one" action={action} />
     );
   }
-  return <PresetRows slotTarget={slotTarget} />;
+  return (
+    <DeferredMount>
+      <PresetRows slotTarget={slotTarget} />
+    </DeferredMount>
+  );
 }
 
 const styles = StyleSheet.create({
