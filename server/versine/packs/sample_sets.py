@@ -15,7 +15,7 @@ from versine.packs.recordings import Recording, import_recordings
 from versine.packs.storage import PackStorage, store_file
 from versine.packs.zones import create_zones
 
-# The engine copies a sample at each note-on, and 16 decoded sets and their effects must fit in 150 MB.
+# The engine copies a sample at each note-on, and 16 sets with their effects must fit in 150 MB.
 MAX_SAMPLE_SECONDS = 3.0
 MAX_SAMPLE_SET_SECONDS = 36.0
 RENDERER_SOURCE_PATTERNS = ("instruments/*.py", "packs/recordings.py", "packs/zones.py")
