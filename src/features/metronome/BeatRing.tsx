@@ -2,7 +2,7 @@ import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { createTickPath, getRadialPoint, type Point } from '../../components/radialGeometry';
-import { useColors } from '../../theme';
+import { useColors, type Colors } from '../../theme';
 
 const APPROXIMATE_TICK_COUNT = 96;
 const TICK_LENGTH = 8;
@@ -19,6 +19,8 @@ interface BeatMarkerProps {
   /** The fraction of its beat for which the marker is filled. */
   fillFraction: number;
   position: SharedValue<number>;
+  /** A canvas has its own React renderer, so its children cannot read the theme's context. */
+  colors: Colors;
 }
 
 function BeatMarker({
@@ -27,8 +29,8 @@ function BeatMarker({
   radius,
   fillFraction,
   position,
+  colors: { background, textPrimary },
 }: BeatMarkerProps): ReactElement {
-  const { background, textPrimary } = useColors();
   const fillColor = useDerivedValue(() => {
     const elapsedBeats = position.value - index;
     return elapsedBeats >= 0 && elapsedBeats < fillFraction ? textPrimary : background;
@@ -96,6 +98,7 @@ export function BeatRing({
           radius={index === 0 && isAccentEnabled ? ACCENT_RADIUS : BEAT_RADIUS}
           fillFraction={beatsPerBar === 1 ? SINGLE_BEAT_FILL_FRACTION : 1}
           position={position}
+          colors={colors}
         />
       ))}
     </Canvas>
