@@ -150,6 +150,7 @@ test('library with presets', async ({ phone, page }) => {
 test('editor', async ({ phone, page }) => {
   await launchWithPresets(phone);
   await phone.tapButton('Edit');
+  await expect(page.getByRole('slider', { name: 'Attack' })).toBeVisible();
   await captureScene(page, 'sounds-editor-synth');
 
   await phone.tapButton('Hide keys');

@@ -55,12 +55,12 @@ export const SoundTile = memo(function SoundTileView({
     >
       <InvertedTheme isInverted={isSelected}>
         <ResolvedDrawing resolved={resolved} size={drawingSize} isMuted={!isPlayable} />
-        <View style={[styles.text, !isCompact && styles.wideText]}>
+        <View style={styles.text}>
           <AppText
             variant="tileTitle"
             tone={isPlayable ? 'primary' : 'secondary'}
             numberOfLines={note ? 1 : 2}
-            style={[styles.name, isCompact && styles.compactName]}
+            style={[styles.name, isCompact ? styles.compactName : styles.regularName]}
           >
             {item.name}
           </AppText>
@@ -93,8 +93,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xs,
   },
-  wideText: { paddingHorizontal: spacing.sm },
   name: { textAlign: 'center' },
+  // Leaves a gap between two long names in one row.
+  regularName: { fontSize: 15, lineHeight: 18, paddingHorizontal: 2 },
   // Keeps a word such as "Harpsichord" on one line of a narrow tile.
   compactName: { fontSize: 14, lineHeight: 18 },
   badge: { position: 'absolute', top: spacing.xs },

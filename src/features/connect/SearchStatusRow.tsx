@@ -40,7 +40,11 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
         <View style={styles.spinner}>
           <Spinner label="Searching…" />
         </View>
-        {isListEmpty && <AppText tone="secondary">{SEARCH_ADVICE}</AppText>}
+        {isListEmpty && (
+          <AppText tone="secondary" style={styles.advice}>
+            {SEARCH_ADVICE}
+          </AppText>
+        )}
       </FormRow>
     );
   }
@@ -52,5 +56,6 @@ export function SearchStatusRow({ isListEmpty }: { isListEmpty: boolean }): Reac
 const styles = StyleSheet.create({
   title: { paddingTop: (layout.touchTarget - typography.subheading.lineHeight) / 2 },
   spinner: { minHeight: layout.touchTarget, justifyContent: 'center' },
+  advice: { marginBottom: spacing.sm },
   message: { marginTop: spacing.xs },
 });

@@ -82,7 +82,7 @@ export function computeTileMetrics({ width, height }: TileSize): TileMetrics {
 }
 
 /** An upper estimate of a character's mean width in the display font, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.56;
+const CHARACTER_WIDTH_RATIO = 0.7;
 
 /**
  * Text wrapping breaks a first word that is wider than `lineWidth`. Such a name is split after that
