@@ -22,8 +22,9 @@ function getSlotRow(phone: Phone, slotNumber: number, name: string) {
 }
 
 async function dragSlot(page: Page, fromNumber: number, toNumber: number) {
-  const target = (await page.getByTestId(`Drag slot ${toNumber}`).boundingBox())!;
+  // `hover` waits until the rows have stopped moving.
   await page.getByTestId(`Drag slot ${fromNumber}`).hover();
+  const target = (await page.getByTestId(`Drag slot ${toNumber}`).boundingBox())!;
   await page.mouse.down();
   await page.waitForTimeout(300);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });

@@ -53,6 +53,11 @@ export async function openPianoPack(phone: Phone) {
 /** Holds middle C on the on-screen keyboard until the output is audible. */
 export async function expectKeyToSound(phone: Phone) {
   const { page } = phone;
+  // A key that goes down during start-up, before there is a sound to play, stays silent.
+  await page.waitForFunction(() => {
+    const { audioEngine, soundSelection } = window.preview!.runtime;
+    return audioEngine.isRunning() && soundSelection.store.getState().playing !== null;
+  });
   const box = (await phone.getButton('C 4').boundingBox())!;
   await page.mouse.move(box.x + box.width / 2, box.y + box.height - 8);
   await page.mouse.down();
