@@ -70,7 +70,7 @@ function findBestCandidate(peaks: readonly SpectralPeak[]): number | null {
   return bestHz;
 }
 
-/** The attack of a reed or pipe has faint partials halfway between the note's harmonics. */
+/** The attack of a reed or pipe has weak partials halfway between the note's harmonics. */
 function isSubOctave(harmonics: readonly Harmonic[], candidateHz: number): boolean {
   const oddShare = getEnergyShare(harmonics, order => order % 2 === 1);
   const isFirstAbsent = getEnergyShare(harmonics, order => order === 1) < ABSENT_HARMONIC_SHARE;

@@ -53,7 +53,7 @@ describe('difficult timbres', () => {
     expect(detectFrequency(synthesizeTone({ frequencyHz: 55, amplitudes }))).toBeCloseTo(55, 1);
   });
 
-  test('ignores faint partials halfway between the harmonics of a reed', () => {
+  test('ignores weak partials halfway between the harmonics of a reed', () => {
     const amplitudes = [0, 0.07, 0.03, 1, 0.16, 0.07, 0, 0.09, 0.02, 0.04];
 
     expect(detectFrequency(synthesizeTone({ frequencyHz: 104, amplitudes }))).toBeCloseTo(208, 0);
