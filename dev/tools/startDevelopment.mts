@@ -1,3 +1,4 @@
+// An ES module, because concurrently fails when it is converted to CommonJS.
 import { spawnSync } from 'node:child_process';
 import concurrently from 'concurrently';
 import { requireServerPython, SERVER_DIRECTORY } from './serverPython';
