@@ -1,7 +1,5 @@
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  // A global lookup in Jest's sandbox is slow, and the DSP loops make millions.
-  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|uuid|pitchy|fast-check|pure-rand))',
   ],

@@ -11,6 +11,7 @@ import textwrap
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager, suppress
 from pathlib import Path
+from types import FrameType
 
 import uvicorn
 from celery import Celery
@@ -29,6 +30,14 @@ from versine.startup import StartupError, exit_on_startup_error
 TEST_EMAIL = "player@example.com"
 TEST_PASSWORD = "versine-dev"
 SHUTDOWN_TIMEOUT_SECONDS = 5
+
+
+class GracefulServer(uvicorn.Server):
+    """Under `npm run dev` one Ctrl-C arrives twice, which uvicorn would take as a forced exit."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        if not self.should_exit:
+            super().handle_exit(sig, frame)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -137,7 +146,7 @@ def run_services(arguments: argparse.Namespace) -> None:
             ws_max_size=MAX_MESSAGE_BYTES,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
-        uvicorn.Server(config).run([api_socket])
+        GracefulServer(config).run([api_socket])
 
 
 def interrupt_once(_signal_number: int, _frame: object) -> None:
