@@ -7,6 +7,7 @@ import {
 
 const SAMPLE_RATE = 48000;
 const TAP_FRAME_COUNT = 16384;
+const CLOCK_LEAD_SECONDS = 0.025;
 const GESTURE_EVENTS = ['pointerdown', 'pointerup', 'keydown'];
 
 export interface BrowserAudio extends AudioPlatform {
@@ -29,6 +30,22 @@ function defineOnEndedAlias(): void {
 function forceStereoPannerInput(context: AudioContext): void {
   context.createStereoPanner = () =>
     new StereoPannerNode(context, { channelCountMode: 'explicit' });
+}
+
+/**
+ * The phone's engine evaluates a late automation event from its scheduled time. Chromium moves every
+ * late event to one instant, which collapses an envelope into silence or full scale. A clock that
+ * runs ahead keeps a note's events in the future.
+ */
+function advanceClock(context: AudioContext): void {
+  Object.defineProperty(context, 'currentTime', {
+    get: () => Reflect.get(BaseAudioContext.prototype, 'currentTime', context) + CLOCK_LEAD_SECONDS,
+  });
+  // As in the phone's library, an envelope segment starts no earlier than the clock.
+  const { setTargetAtTime } = AudioParam.prototype;
+  AudioParam.prototype.setTargetAtTime = function setClampedTarget(target, time, timeConstant) {
+    return setTargetAtTime.call(this, target, Math.max(time, context.currentTime), timeConstant);
+  };
 }
 
 /**
@@ -65,6 +82,7 @@ export function createBrowserAudio(): BrowserAudio {
   const outputTap = new AnalyserNode(context, { fftSize: TAP_FRAME_COUNT });
   outputTap.connect(context.destination);
   Object.defineProperty(context, 'destination', { value: outputTap });
+  advanceClock(context);
   deferResumeToGesture(context);
   defineOnEndedAlias();
   forceStereoPannerInput(context);

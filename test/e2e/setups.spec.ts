@@ -22,7 +22,10 @@ function getSlotRow(phone: Phone, slotNumber: number, name: string) {
 }
 
 async function dragSlot(page: Page, fromNumber: number, toNumber: number) {
-  // `hover` waits until the rows have stopped moving.
+  // The list ignores a drag until it has measured its rows and positioned them absolutely.
+  await expect(
+    page.locator('[style*="position: absolute"]').getByTestId(`Drag slot ${fromNumber}`),
+  ).toBeVisible();
   await page.getByTestId(`Drag slot ${fromNumber}`).hover();
   const target = (await page.getByTestId(`Drag slot ${toNumber}`).boundingBox())!;
   await page.mouse.down();
